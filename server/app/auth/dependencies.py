@@ -1,0 +1,22 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.auth.models import UserRecord
+from app.auth.sessions import authenticate_token
+from app.database import SessionDep
+from app.errors import ApiError, ErrorCode
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+async def get_current_user(session: SessionDep, bearer: BearerCredentials) -> UserRecord:
+    user = await authenticate_token(session, bearer.credentials)
+    if user is None:
+        detail = "bearer token is unknown, revoked or expired"
+        raise ApiError(401, ErrorCode.UNAUTHENTICATED, detail, {"WWW-Authenticate": "Bearer"})
+    return user
+
+
+CurrentUser = Annotated[UserRecord, Depends(get_current_user)]

@@ -1,0 +1,78 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Annotated, Any
+
+import orjson
+from fastapi import Depends, Request
+from sqlalchemy import URL, Column, Enum, make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 30
+CONNECT_TIMEOUT_SECONDS = 5
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def build_enum_column(enum_type: type[StrEnum]) -> Column[Any]:
+    """Store an enum's values as text, so that adding a member needs no migration."""
+    column_type = Enum(
+        enum_type,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+    return Column(column_type, nullable=False)
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Select the psycopg 3 driver for a plain `postgresql://` URL."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
+    engine = create_async_engine(
+        build_driver_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        json_serializer=orjson.dumps,
+        json_deserializer=orjson.loads,
+        # Parameters include invite codes and password hashes, and exceptions are logged.
+        hide_parameters=True,
+    )
+    try:
+        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def release_connection(session: AsyncSession) -> None:
+    """Return the connection to the pool before slow work. Loaded records stay readable."""
+    await session.commit()
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    session_factory = await get_session_factory(request)
+    async with session_factory() as session:
+        yield session
+
+
+SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
+# Function scope closes the session before the response is sent, so a slow download holds no
+# connection. Services commit explicitly; anything uncommitted is rolled back.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

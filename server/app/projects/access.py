@@ -1,0 +1,60 @@
+"""Authorisation. Every project resource is reached through `require_member`."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from sqlmodel import col, select
+from sqlmodel.sql.expression import SelectOfScalar
+
+from app.auth.dependencies import CurrentUser
+from app.auth.models import UserRecord
+from app.database import SessionDep
+from app.errors import ApiError, ErrorCode, NotFoundError
+from app.projects.models import MembershipRecord, Role
+
+IS_ACTIVE_MEMBERSHIP = col(MembershipRecord.removed_at).is_(None)
+
+
+def select_user_memberships(user_id: UUID) -> SelectOfScalar[MembershipRecord]:
+    """Select active memberships, oldest first. The first is the user's default."""
+    return (
+        select(MembershipRecord)
+        .where(MembershipRecord.user_id == user_id, IS_ACTIVE_MEMBERSHIP)
+        .order_by(col(MembershipRecord.joined_at))
+    )
+
+
+async def require_member(
+    session: SessionDep, user: CurrentUser, project_id: UUID
+) -> MembershipRecord:
+    membership = await session.get(MembershipRecord, (user.id, project_id), populate_existing=True)
+    if membership is None:
+        raise NotFoundError
+    if membership.removed_at is not None:
+        detail = f"user_id={user.id} was removed from project_id={project_id}"
+        raise ApiError(403, ErrorCode.MEMBERSHIP_REMOVED, detail)
+    return membership
+
+
+async def require_admin(
+    session: SessionDep, user: CurrentUser, project_id: UUID
+) -> MembershipRecord:
+    membership = await require_member(session, user, project_id)
+    if membership.role != Role.ADMIN:
+        detail = f"user_id={user.id} has role={membership.role} in project_id={project_id}"
+        raise ApiError(403, ErrorCode.ADMIN_REQUIRED, detail)
+    return membership
+
+
+async def require_admin_of_any_project(session: SessionDep, user: CurrentUser) -> UserRecord:
+    memberships = await session.exec(select_user_memberships(user.id))
+    if not any(membership.role == Role.ADMIN for membership in memberships):
+        raise ApiError(403, ErrorCode.ADMIN_REQUIRED, f"user_id={user.id} administers no project")
+    return user
+
+
+# These two read the path parameter `project_id`.
+ProjectMember = Annotated[MembershipRecord, Depends(require_member)]
+ProjectAdmin = Annotated[MembershipRecord, Depends(require_admin)]
+AnyProjectAdmin = Annotated[UserRecord, Depends(require_admin_of_any_project)]
