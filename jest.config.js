@@ -1,0 +1,48 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = [
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+  'geokdbush',
+  'kdbush',
+  'supercluster',
+  'tinyqueue',
+];
+
+const [expoPackagesPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+const commonOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [`${expoPackagesPattern}(?!${ESM_PACKAGES.join('|')})`, ...otherPatterns],
+};
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...commonOptions,
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    testPathIgnorePatterns: ['<rootDir>/src/platform/native/'],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', ['**/*.test.ts', '!**/test/contract/**']),
+    createNodeProject('contract', ['<rootDir>/test/contract/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
