@@ -6,7 +6,7 @@ from typing import Annotated, Any
 
 import orjson
 from fastapi import Depends, Request
-from sqlalchemy import URL, Column, Enum, make_url
+from sqlalchemy import URL, Column, CursorResult, Enum, Executable, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -54,6 +54,17 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
     finally:
         await engine.dispose()
+
+
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: dict[str, Any] | list[dict[str, Any]]
+) -> CursorResult[Any]:
+    """Run a statement in the session's transaction, without the ORM's per-call overhead.
+
+    The sync routes use this with statements built once. It does not flush pending records.
+    """
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
 
 
 async def release_connection(session: AsyncSession) -> None:

@@ -46,7 +46,6 @@ class ErrorCode(StrEnum):
     ATTACHMENT_MISMATCH = auto()
     NOT_AN_IMAGE = auto()
 
-    LAYER_TOO_LARGE = auto()
     LAYER_NOT_JSON = auto()
     LAYER_NOT_UTF8 = auto()
     LAYER_MALFORMED_JSON = auto()

@@ -11,7 +11,7 @@ from app.auth.dependencies import CurrentUser
 from app.auth.models import UserRecord
 from app.database import SessionDep
 from app.errors import ApiError, ErrorCode, NotFoundError
-from app.projects.models import MembershipRecord, Role
+from app.projects.models import MembershipRecord, ProjectRecord, Role
 
 IS_ACTIVE_MEMBERSHIP = col(MembershipRecord.removed_at).is_(None)
 
@@ -54,7 +54,22 @@ async def require_admin_of_any_project(session: SessionDep, user: CurrentUser) -
     return user
 
 
-# These two read the path parameter `project_id`.
+async def lock_project(session: SessionDep, project_id: UUID) -> None:
+    """Serialise changes to a project's members and invites, without blocking its surveys."""
+    await session.get(ProjectRecord, project_id, with_for_update={"key_share": True})
+
+
+async def lock_project_as_admin(
+    session: SessionDep, user: CurrentUser, project_id: UUID
+) -> MembershipRecord:
+    """The role is checked under the lock, so an admin who is being removed cannot still act."""
+    await lock_project(session, project_id)
+    return await require_admin(session, user, project_id)
+
+
+# These three read the path parameter `project_id`.
 ProjectMember = Annotated[MembershipRecord, Depends(require_member)]
 ProjectAdmin = Annotated[MembershipRecord, Depends(require_admin)]
+LockedProjectAdmin = Annotated[MembershipRecord, Depends(lock_project_as_admin)]
+
 AnyProjectAdmin = Annotated[UserRecord, Depends(require_admin_of_any_project)]
