@@ -1,0 +1,45 @@
+import csv
+import io
+import re
+from codecs import BOM_UTF8
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import datetime
+from typing import IO
+
+from app.exports.snapshot import read_batches
+from app.exports.table import Cell, SurveyTable
+
+_TEXT_THAT_SPREADSHEETS_CONVERT = re.compile(
+    r"""
+    \s*[=+\-@]                                  # a formula
+    | (?: 0\d+ | \d{12,} | \d+[eE]\d+ )$        # a number that loses digits: 0412345678
+    | \d{1,2} [-/] \d{1,4} (?:[-/]\d{2,4})?$    # a date: unit 3/14, the option 1-5
+    """,
+    re.VERBOSE,
+)
+
+
+def generate_survey_csv(table: SurveyTable, snapshot: IO[bytes]) -> Iterator[bytes]:
+    yield encode_csv_header(table.headers)
+    for rows in read_batches(snapshot):
+        yield encode_csv_rows(map(table.build_cells, rows))
+
+
+def encode_csv_header(headers: list[str]) -> bytes:
+    # Without a byte-order mark, Excel decodes the file with the system's legacy code page.
+    return BOM_UTF8 + encode_csv_rows([headers])
+
+
+def encode_csv_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
+    text = io.StringIO()
+    csv.writer(text).writerows(map(_format_cell, cells) for cells in rows)
+    return text.getvalue().encode()
+
+
+def _format_cell(cell: Cell) -> Cell:
+    if isinstance(cell, str):
+        return f"'{cell}" if _TEXT_THAT_SPREADSHEETS_CONVERT.match(cell) else cell
+    if isinstance(cell, datetime):
+        # Excel reads a time with an offset as text, so the zone has its own column.
+        return cell.replace(tzinfo=None).isoformat(" ", "seconds")
+    return cell

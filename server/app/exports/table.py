@@ -1,0 +1,109 @@
+"""The columns and cell values that the CSV and GeoJSON exports share."""
+
+from collections import Counter
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from app.exports.snapshot import SurveyRow
+from app.forms.schemas import ATTACHMENT_TYPES, FieldType, FormField
+
+Cell = str | int | float | datetime | None
+
+LEADING_HEADERS = ["Site", "Status", "Author", "Submitted", "Latitude", "Longitude", "Accuracy (m)"]
+TRAILING_HEADERS = [
+    "Rejection reason",
+    "Missing attachments",
+    "Started",
+    "Received",
+    "Time zone",
+    "Form version",
+    "Survey ID",
+]
+LOCATION_SUFFIXES = {"lat": "latitude", "lon": "longitude", "accuracyM": "accuracy in m"}
+OPTION_SEPARATOR = "; "
+
+
+class SurveyTable:
+    """One row per survey. Fields are merged by id, under the label of their newest version."""
+
+    def __init__(self, fields_by_version: list[list[FormField]], time_zone: ZoneInfo) -> None:
+        labels_by_key: dict[str, str] = {}
+        for fields in fields_by_version:
+            for field in fields:
+                for key, label in _get_field_columns(field).items():
+                    labels_by_key.setdefault(key, label)
+        self.time_zone = time_zone
+        self.headers = [
+            *LEADING_HEADERS,
+            *_deduplicate_labels(list(labels_by_key.values())),
+            *TRAILING_HEADERS,
+        ]
+        self._labels_by_key = labels_by_key
+
+    def build_cells(self, row: SurveyRow) -> list[Cell]:
+        return [
+            row.site_label,
+            row.status.capitalize(),
+            row.author_name,
+            self._convert_time(row.submitted_at),
+            row.location["lat"],
+            row.location["lon"],
+            row.location["accuracyM"],
+            *map(_flatten_answers(row).get, self._labels_by_key),
+            row.rejection_reason,
+            len(row.missing_attachment_ids),
+            self._convert_time(row.created_at),
+            self._convert_time(row.received_at),
+            self.time_zone.key,
+            row.form_version,
+            row.id,
+        ]
+
+    def get_attachment_label(self, field_id: str) -> str:
+        return self._labels_by_key[f"{field_id}/count"]
+
+    def _convert_time(self, timestamp: str) -> datetime:
+        return datetime.fromisoformat(timestamp).astimezone(self.time_zone)
+
+
+def _get_field_columns(field: FormField) -> dict[str, str]:
+    """Return labels by column key. A field id cannot contain the slash that extends it."""
+    if field.type == FieldType.GPS_POINT:
+        return {
+            f"{field.id}/{member}": f"{field.label} ({suffix})"
+            for member, suffix in LOCATION_SUFFIXES.items()
+        }
+    if field.type in ATTACHMENT_TYPES:
+        return {f"{field.id}/count": field.label}
+    return {field.id: field.label}
+
+
+def _flatten_answers(row: SurveyRow) -> dict[str, Cell]:
+    cells: dict[str, Cell] = dict(row.answers)
+    for field_id, answer in row.answers.items():
+        if isinstance(answer, str):
+            continue
+        if isinstance(answer, list):
+            cells[field_id] = OPTION_SEPARATOR.join(answer)
+        elif isinstance(answer, dict):
+            del cells[field_id]
+            cells.update({f"{field_id}/{member}": value for member, value in answer.items()})
+        elif isinstance(answer, float) and answer.is_integer() and abs(answer) < 2**53:
+            cells[field_id] = int(answer)
+    for field_id, attachment_count in Counter(row.attachment_field_ids).items():
+        cells[f"{field_id}/count"] = attachment_count
+    return cells
+
+
+def _deduplicate_labels(labels: list[str]) -> list[str]:
+    """Number repeated labels. GIS programs compare attribute names without regard to case."""
+    used_headers = {header.casefold() for header in LEADING_HEADERS + TRAILING_HEADERS}
+    headers = []
+    for label in labels:
+        header, occurrence = label, 1
+        while header.casefold() in used_headers:
+            occurrence += 1
+            header = f"{label} ({occurrence})"
+        used_headers.add(header.casefold())
+        headers.append(header)
+    return headers

@@ -1,0 +1,114 @@
+"""Reads the features out of an uploaded file, or names the format that it has instead."""
+
+import json
+from dataclasses import dataclass, field
+from typing import Any
+
+from app.errors import ErrorCode
+from app.layers.importer.protocol import InvalidLayerError
+
+JsonObject = dict[str, Any]
+Positions = list[Any]
+
+
+@dataclass(slots=True)
+class SourceFeature:
+    """A feature whose geometry is flattened into single parts, with unchecked positions."""
+
+    id: object
+    properties: JsonObject
+    crs: object
+    points: Positions = field(default_factory=list)
+    lines: list[Positions] = field(default_factory=list)
+    polygons: list[list[Positions]] = field(default_factory=list)
+
+
+def parse_features(content: bytes) -> list[SourceFeature]:
+    document = _parse_document(content)
+    features = []
+    for index, member in enumerate(_get_feature_members(document)):
+        try:
+            features.append(_parse_feature(member or {}, document.get("crs")))
+        except (AttributeError, KeyError, TypeError, ValueError) as error:
+            raise InvalidLayerError(
+                ErrorCode.LAYER_INVALID_GEOMETRY, f"feature index={index} is malformed: {error}"
+            ) from error
+    return features
+
+
+def _parse_document(content: bytes) -> JsonObject:
+    try:
+        document = json.loads(content, strict=False, parse_constant=lambda _: None)
+    except (ValueError, RecursionError) as error:
+        raise InvalidLayerError(
+            _classify_syntax_error(content, error), f"invalid JSON: {error}"
+        ) from error
+    if not isinstance(document, dict):
+        raise InvalidLayerError(ErrorCode.LAYER_NOT_GEOJSON, "the JSON root is not an object")
+    return document
+
+
+def _classify_syntax_error(content: bytes, error: Exception) -> ErrorCode:
+    # The first four bytes leave room for a byte-order mark before the brace.
+    if b"{" not in content.lstrip()[:4]:
+        return ErrorCode.LAYER_NOT_JSON
+    if isinstance(error, UnicodeDecodeError):
+        return ErrorCode.LAYER_NOT_UTF8
+    return ErrorCode.LAYER_MALFORMED_JSON
+
+
+def _get_feature_members(document: JsonObject) -> list[Any]:
+    root_type = document.get("type")
+    if root_type == "Topology":
+        raise InvalidLayerError(ErrorCode.LAYER_TOPOJSON, "root type=Topology is TopoJSON")
+    if root_type != "FeatureCollection" and {"geometryType", "spatialReference"} & document.keys():
+        raise InvalidLayerError(ErrorCode.LAYER_ESRI_JSON, "the root has Esri JSON members")
+    members = document.get("features")
+    if root_type == "FeatureCollection" and isinstance(members, list):
+        return members
+    if root_type == "Feature" or _is_geometry(document):
+        return [document]
+    raise InvalidLayerError(
+        ErrorCode.LAYER_NOT_GEOJSON, "the root is not a FeatureCollection, Feature or geometry"
+    )
+
+
+def _is_geometry(member: JsonObject) -> bool:
+    return "type" in member and ("coordinates" in member or "geometries" in member)
+
+
+def _parse_feature(member: JsonObject, document_crs: object) -> SourceFeature:
+    properties = member.get("properties")
+    feature = SourceFeature(
+        id=member.get("id"),
+        properties=properties if isinstance(properties, dict) else {},
+        crs=member.get("crs") or document_crs,
+    )
+    _add_parts(feature, member.get("geometry", member if _is_geometry(member) else None))
+    return feature
+
+
+def _add_parts(feature: SourceFeature, geometry: JsonObject | None) -> None:
+    if not geometry:
+        return
+    # PostGIS writes the crs member on each geometry instead of the root.
+    feature.crs = geometry.get("crs") or feature.crs
+    coordinates = geometry.get("coordinates") or []
+    match geometry.get("type"):
+        case "GeometryCollection":
+            for member in geometry.get("geometries") or []:
+                _add_parts(feature, member)
+        case "Point":
+            feature.points.append(coordinates)
+        case "MultiPoint":
+            feature.points.extend(coordinates)
+        case "LineString":
+            feature.lines.append(coordinates)
+        case "MultiLineString":
+            feature.lines.extend(coordinates)
+        case "Polygon":
+            feature.polygons.append(coordinates)
+        case "MultiPolygon":
+            feature.polygons.extend(coordinates)
+        case unknown_type:
+            raise ValueError(f"unknown geometry type={unknown_type!r:.80}")

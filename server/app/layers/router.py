@@ -1,0 +1,82 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Request
+
+from app.auth.dependencies import CurrentUser
+from app.database import SessionDep
+from app.errors import NotFoundError
+from app.layers import service
+from app.layers.download import GeoJsonResponse, build_download_response
+from app.layers.models import LayerRecord
+from app.layers.schemas import Layer, LayerUpdate, LayerUpload
+from app.limits import MEGABYTE
+from app.projects.access import ProjectAdmin, ProjectMember, require_admin, require_member
+from app.storage import StorageDep
+from app.uploads import Upload, describe_upload, read_upload
+
+MAX_LAYER_BYTES = 20 * MEGABYTE
+
+router = APIRouter(tags=["layers"])
+
+
+async def get_readable_layer(session: SessionDep, user: CurrentUser, layer_id: UUID) -> LayerRecord:
+    layer = await session.get(LayerRecord, layer_id)
+    if layer is None:
+        raise NotFoundError
+    await require_member(session, user, layer.project_id)
+    return layer
+
+
+ReadableLayer = Annotated[LayerRecord, Depends(get_readable_layer)]
+
+
+async def get_editable_layer(
+    session: SessionDep, user: CurrentUser, layer: ReadableLayer
+) -> LayerRecord:
+    await require_admin(session, user, layer.project_id)
+    return layer
+
+
+EditableLayer = Annotated[LayerRecord, Depends(get_editable_layer)]
+
+
+@router.get("/projects/{project_id}/layers")
+async def list_layers(session: SessionDep, member: ProjectMember) -> list[Layer]:
+    return await service.list_layers(session, member.project_id)
+
+
+@router.post(
+    "/projects/{project_id}/layers", status_code=201, openapi_extra=describe_upload(LayerUpload)
+)
+async def create_layer(
+    request: Request, session: SessionDep, storage: StorageDep, admin: ProjectAdmin
+) -> Layer:
+    async with read_upload(request, session, LayerUpload, MAX_LAYER_BYTES) as upload:
+        return await service.create_layer(session, storage, admin.project_id, upload)
+
+
+@router.patch("/layers/{layer_id}")
+async def update_layer(session: SessionDep, layer: EditableLayer, update: LayerUpdate) -> Layer:
+    return await service.update_layer(session, layer.id, update)
+
+
+@router.delete("/layers/{layer_id}", status_code=204)
+async def delete_layer(session: SessionDep, storage: StorageDep, layer: EditableLayer) -> None:
+    await service.delete_layer(session, storage, layer.id)
+
+
+@router.get("/layers/{layer_id}/geojson", response_class=GeoJsonResponse)
+async def download_layer_file(
+    request: Request, session: SessionDep, storage: StorageDep, layer: ReadableLayer
+) -> GeoJsonResponse:
+    accepts_gzip = "gzip" in request.headers.get("Accept-Encoding", "")
+    return await build_download_response(session, storage, layer.id, accepts_gzip)
+
+
+@router.put("/layers/{layer_id}/geojson", openapi_extra=describe_upload(Upload))
+async def replace_layer_file(
+    request: Request, session: SessionDep, storage: StorageDep, layer: EditableLayer
+) -> Layer:
+    async with read_upload(request, session, Upload, MAX_LAYER_BYTES) as upload:
+        return await service.replace_layer_file(session, storage, layer, upload)
