@@ -11,7 +11,15 @@ from app.projects.models import Role
 from app.settings import Settings
 from app.storage import Storage
 from tests.support.database import create_temporary_database
-from tests.support.factories import create_account, create_form, create_project
+from tests.support.factories import (
+    build_entry,
+    create_account,
+    create_form,
+    create_project,
+    create_survey,
+)
+from tests.support.scenario import create_resource_ids
+from tests.support.server import run_server
 
 
 @pytest.fixture(scope="session")
@@ -71,3 +79,25 @@ def other_project_admin(session):
 @pytest.fixture
 def form(client, admin):
     return create_form(client, admin)
+
+
+@pytest.fixture
+def entry():
+    return build_entry()
+
+
+@pytest.fixture
+def survey(client, surveyor, form, entry):
+    """A survey by `surveyor` whose only attachment, `entry`, is not uploaded yet."""
+    return create_survey(client, surveyor, form, attachments=[entry])
+
+
+@pytest.fixture
+def resource_ids(client, session, storage, project, surveyor, form):
+    return create_resource_ids(client, session, storage, project, surveyor, form)
+
+
+@pytest.fixture(scope="module")
+def server(settings):
+    with run_server(settings) as server:
+        yield server

@@ -5,7 +5,7 @@ Only failures count, so a crew that shares one address is not slowed by its succ
 
 import hashlib
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 from typing import Annotated
@@ -25,50 +25,58 @@ MAX_PASSWORD_FAILURES_PER_EMAIL = 50
 MAX_PASSWORD_FAILURES_PER_ADDRESS = 200
 MAX_INVITE_FAILURES_PER_ADDRESS = 100
 
+COUNTER_COLUMNS = (
+    col(FailureCounterRecord.key),
+    col(FailureCounterRecord.failure_count),
+    col(FailureCounterRecord.expires_at),
+)
+
 
 @dataclass(frozen=True)
 class Throttle:
     max_failures_by_key: dict[str, int]
 
     async def check_limits(self, session: AsyncSession) -> None:
-        now = get_utc_now()
         counters = await session.exec(
-            select(
-                FailureCounterRecord.key,
-                FailureCounterRecord.failure_count,
-                FailureCounterRecord.expires_at,
-            ).where(col(FailureCounterRecord.key).in_(self.max_failures_by_key))
+            select(*COUNTER_COLUMNS).where(
+                col(FailureCounterRecord.key).in_(self.max_failures_by_key)
+            )
         )
         for key, failure_count, expires_at in counters:
-            if expires_at > now and failure_count >= self.max_failures_by_key[key]:
-                retry_seconds = ceil((expires_at - now).total_seconds())
-                raise ApiError(
-                    429,
-                    ErrorCode.TOO_MANY_ATTEMPTS,
-                    f"too many failed attempts; retry_seconds={retry_seconds}",
-                    {"Retry-After": str(retry_seconds)},
-                )
+            self._check_limit(key, failure_count, expires_at)
 
     async def record_attempt(self, session: AsyncSession, *, succeeded: bool) -> None:
         """Call once the outcome is known, so that a burst of parallel guesses is cut off too."""
-        await self.check_limits(session)
         if succeeded:
+            await self.check_limits(session)
             return
         await _delete_expired_counters(session)
-        expires_at = get_utc_now() + WINDOW
         rows = [
-            {"key": key, "failure_count": 1, "expires_at": expires_at}
+            {"key": key, "failure_count": 1, "expires_at": get_utc_now() + WINDOW}
             for key in self.max_failures_by_key
         ]
-        await session.exec(
+        counters = await session.exec(
             insert(FailureCounterRecord)
             .values(rows)
             .on_conflict_do_update(
                 index_elements=["key"],
                 set_={"failure_count": FailureCounterRecord.failure_count + 1},
             )
+            .returning(*COUNTER_COLUMNS)
         )
         await session.commit()
+        for key, failure_count, expires_at in counters:
+            self._check_limit(key, failure_count - 1, expires_at)
+
+    def _check_limit(self, key: str, earlier_failure_count: int, expires_at: datetime) -> None:
+        retry_seconds = ceil((expires_at - get_utc_now()).total_seconds())
+        if retry_seconds > 0 and earlier_failure_count >= self.max_failures_by_key[key]:
+            raise ApiError(
+                429,
+                ErrorCode.TOO_MANY_ATTEMPTS,
+                f"too many failed attempts; retry_seconds={retry_seconds}",
+                {"Retry-After": str(retry_seconds)},
+            )
 
 
 async def _delete_expired_counters(session: AsyncSession) -> None:

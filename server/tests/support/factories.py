@@ -9,8 +9,9 @@ from io import BytesIO
 from uuid import UUID, uuid4
 
 from PIL import Image
+from sqlmodel import update
 
-from app.auth.models import UserRecord
+from app.auth.models import SessionRecord, UserRecord
 from app.auth.passwords import hash_password
 from app.auth.sessions import issue_token
 from app.database import get_utc_now
@@ -173,3 +174,17 @@ def remove_member(client, admin, member, **params):
     return client.delete(
         f"/projects/{admin.project_id}/members/{member.id}", params=params, headers=admin.headers
     )
+
+
+def accept_invite(client, account, invite):
+    return client.post(f"/invites/{invite.code}/accept", headers=account.headers)
+
+
+def log_in(client, email, password=PASSWORD, headers=None):
+    return client.post("/auth/login", json={"email": email, "password": password}, headers=headers)
+
+
+def set_session_expiry(session, account, expires_at):
+    statement = update(SessionRecord).where(SessionRecord.user_id == account.id)
+    session.exec(statement.values(expires_at=expires_at))
+    session.commit()

@@ -1,5 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=part"}
+MULTIPART_FILE_PREFIX = (
+    b'--part\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+)
+
 
 def get_error(response):
     return response.status_code, response.json().get("code")
