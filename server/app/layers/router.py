@@ -53,17 +53,18 @@ async def create_layer(
     request: Request, session: SessionDep, storage: StorageDep, admin: ProjectAdmin
 ) -> Layer:
     async with read_upload(request, session, LayerUpload, MAX_LAYER_BYTES) as upload:
-        return await service.create_layer(session, storage, admin.project_id, upload)
+        layer_file = await service.import_layer_file(session, admin.project_id, upload.file)
+    return await service.create_layer(session, storage, admin.project_id, upload, layer_file)
 
 
 @router.patch("/layers/{layer_id}")
 async def update_layer(session: SessionDep, layer: EditableLayer, update: LayerUpdate) -> Layer:
-    return await service.update_layer(session, layer.id, update)
+    return await service.update_layer(session, layer, update)
 
 
 @router.delete("/layers/{layer_id}", status_code=204)
 async def delete_layer(session: SessionDep, storage: StorageDep, layer: EditableLayer) -> None:
-    await service.delete_layer(session, storage, layer.id)
+    await service.delete_layer(session, storage, layer)
 
 
 @router.get("/layers/{layer_id}/geojson", response_class=GeoJsonResponse)
@@ -79,4 +80,5 @@ async def replace_layer_file(
     request: Request, session: SessionDep, storage: StorageDep, layer: EditableLayer
 ) -> Layer:
     async with read_upload(request, session, Upload, MAX_LAYER_BYTES) as upload:
-        return await service.replace_layer_file(session, storage, layer, upload)
+        layer_file = await service.import_layer_file(session, layer.project_id, upload.file)
+    return await service.replace_layer_file(session, storage, layer.id, layer_file)

@@ -14,10 +14,14 @@ Color = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 PropertyName = Annotated[str, CleanText]
 
 
-class LayerUpload(Upload):
+class LayerCreate(Schema):
     name: Name
     color: Color
     label_property: PropertyName | None = None
+
+
+class LayerUpload(LayerCreate, Upload):
+    pass
 
 
 class LayerUpdate(Schema):

@@ -1,19 +1,22 @@
+import pickle
+from dataclasses import asdict
 from uuid import UUID, uuid4
 
 from anyio import to_thread
-from sqlalchemy.dialects.postgresql import insert
+from fastapi import UploadFile
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.child_process import TIMEOUT_SECONDS, run_module
 from app.database import get_utc_now, release_connection
 from app.errors import ApiError, ErrorCode, NotFoundError
 from app.forms.models import FormRecord
-from app.layers.importer.protocol import InvalidLayerError, LayerFile, import_layer_file
+from app.forms.service import publish_link_change
+from app.layers.importer.protocol import InvalidLayerError, LayerFile
 from app.layers.models import FormLayerRecord, LayerRecord, get_layer_file_key
-from app.layers.schemas import Layer, LayerStyle, LayerUpdate, LayerUpload
+from app.layers.schemas import Layer, LayerCreate, LayerStyle, LayerUpdate
 from app.projects.models import ProjectRecord
 from app.storage import Storage
-from app.uploads import Upload
 
 
 async def list_layers(session: AsyncSession, project_id: UUID) -> list[Layer]:
@@ -25,51 +28,74 @@ async def list_layers(session: AsyncSession, project_id: UUID) -> list[Layer]:
     return await _build_layers(session, list(records))
 
 
+async def import_layer_file(session: AsyncSession, project_id: UUID, file: UploadFile) -> LayerFile:
+    project = await session.get_one(ProjectRecord, project_id)
+    await release_connection(session)
+    content = await file.read()
+    try:
+        output = await run_module("app.layers.importer", content, *map(str, project.extent))
+    except TimeoutError as error:
+        detail = f"the import exceeded timeout_seconds={TIMEOUT_SECONDS}"
+        raise ApiError(422, ErrorCode.LAYER_TOO_COMPLEX, detail) from error
+    result: LayerFile | InvalidLayerError = pickle.loads(output)
+    if isinstance(result, InvalidLayerError):
+        raise ApiError(422, result.code, result.detail)
+    return result
+
+
 async def create_layer(
-    session: AsyncSession, storage: Storage, project_id: UUID, upload: LayerUpload
+    session: AsyncSession,
+    storage: Storage,
+    project_id: UUID,
+    body: LayerCreate,
+    layer_file: LayerFile,
 ) -> Layer:
-    layer_file = await _import_upload(session, project_id, upload)
-    label_property = _require_property(layer_file.metadata.property_names, upload.label_property)
+    label_property = _require_property(layer_file.metadata.property_names, body.label_property)
     record = LayerRecord(
         project_id=project_id,
-        name=upload.name,
-        color=upload.color,
+        name=body.name,
+        color=body.color,
         label_property=label_property,
         file_id=await to_thread.run_sync(_write_file, storage, layer_file),
-        **layer_file.metadata.model_dump(by_alias=False),
+        **asdict(layer_file.metadata),
     )
     session.add(record)
     return await _commit_layer(session, record)
 
 
-async def update_layer(session: AsyncSession, layer_id: UUID, update: LayerUpdate) -> Layer:
-    record = await _lock_layer(session, layer_id)
+async def update_layer(session: AsyncSession, layer: LayerRecord, update: LayerUpdate) -> Layer:
+    project_form_ids = await _lock_project_forms(session, layer.project_id)
+    if unknown_ids := set(update.form_ids or []) - project_form_ids:
+        detail = f"form_id={min(unknown_ids)} is not in project_id={layer.project_id}"
+        raise ApiError(422, ErrorCode.INVALID_REQUEST, detail)
+    record = await _lock_layer(session, layer.id)
     record.name = update.name or record.name
     record.color = update.color or record.color
     if "label_property" in update.model_fields_set:
         record.label_property = _require_property(record.property_names, update.label_property)
     if update.form_ids is not None:
-        await _replace_form_links(session, record, set(update.form_ids))
+        await _replace_form_links(session, record.id, set(update.form_ids))
     return await _commit_layer(session, record)
 
 
 async def replace_layer_file(
-    session: AsyncSession, storage: Storage, layer: LayerRecord, upload: Upload
+    session: AsyncSession, storage: Storage, layer_id: UUID, layer_file: LayerFile
 ) -> Layer:
     """Delete the previous file only after the commit, so that a failure leaves it in use."""
-    layer_file = await _import_upload(session, layer.project_id, upload)
-    record = await _lock_layer(session, layer.id)
+    record = await _lock_layer(session, layer_id)
     previous_file_id = record.file_id
     record.file_id = await to_thread.run_sync(_write_file, storage, layer_file)
-    record.sqlmodel_update(layer_file.metadata.model_dump(by_alias=False))
+    record.sqlmodel_update(asdict(layer_file.metadata))
     record.label_property = _find_property(record.property_names, record.label_property)
     replaced_layer = await _commit_layer(session, record)
     await to_thread.run_sync(_delete_file, storage, previous_file_id)
     return replaced_layer
 
 
-async def delete_layer(session: AsyncSession, storage: Storage, layer_id: UUID) -> None:
-    record = await _lock_layer(session, layer_id)
+async def delete_layer(session: AsyncSession, storage: Storage, layer: LayerRecord) -> None:
+    await _lock_project_forms(session, layer.project_id)
+    record = await _lock_layer(session, layer.id)
+    await _replace_form_links(session, record.id, set())
     await session.delete(record)
     await session.commit()
     await to_thread.run_sync(_delete_file, storage, record.file_id)
@@ -82,10 +108,15 @@ async def _lock_layer(session: AsyncSession, layer_id: UUID) -> LayerRecord:
     return record
 
 
-async def _import_upload(session: AsyncSession, project_id: UUID, upload: Upload) -> LayerFile:
-    project = await session.get_one(ProjectRecord, project_id)
-    await release_connection(session)
-    return await import_layer_file(await upload.file.read(), project.extent)
+async def _lock_project_forms(session: AsyncSession, project_id: UUID) -> set[UUID]:
+    """Saving a form locks the form and then its layers. The reverse order could deadlock."""
+    form_ids = await session.exec(
+        select(FormRecord.id)
+        .where(FormRecord.project_id == project_id)
+        .order_by(col(FormRecord.id))
+        .with_for_update(key_share=True)
+    )
+    return set(form_ids)
 
 
 def _write_file(storage: Storage, layer_file: LayerFile) -> UUID:
@@ -117,23 +148,15 @@ def _require_property(property_names: list[str], requested_name: str | None) -> 
     return name
 
 
-async def _replace_form_links(
-    session: AsyncSession, layer: LayerRecord, form_ids: set[UUID]
-) -> None:
-    project_form_ids = await session.exec(
-        select(FormRecord.id).where(FormRecord.project_id == layer.project_id)
+async def _replace_form_links(session: AsyncSession, layer_id: UUID, form_ids: set[UUID]) -> None:
+    result = await session.exec(
+        delete(FormLayerRecord)
+        .where(col(FormLayerRecord.layer_id) == layer_id)
+        .returning(col(FormLayerRecord.form_id))
     )
-    if unknown_ids := form_ids.difference(project_form_ids):
-        detail = f"form_id={min(unknown_ids)} is not in project_id={layer.project_id}"
-        raise ApiError(422, ErrorCode.INVALID_REQUEST, detail)
-    await session.exec(
-        delete(FormLayerRecord).where(
-            col(FormLayerRecord.layer_id) == layer.id, col(FormLayerRecord.form_id).not_in(form_ids)
-        )
-    )
-    if form_ids:
-        links = [{"form_id": form_id, "layer_id": layer.id} for form_id in form_ids]
-        await session.exec(insert(FormLayerRecord).values(links).on_conflict_do_nothing())
+    changed_form_ids = form_ids.symmetric_difference(result.scalars())
+    session.add_all(FormLayerRecord(form_id=form_id, layer_id=layer_id) for form_id in form_ids)
+    await publish_link_change(session, changed_form_ids)
 
 
 async def _commit_layer(session: AsyncSession, record: LayerRecord) -> Layer:

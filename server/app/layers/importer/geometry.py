@@ -13,14 +13,12 @@ from pyproj import CRS
 from app.errors import ErrorCode
 from app.layers.importer.parsing import Positions, SourceFeature
 from app.layers.importer.projection import (
-    DECIMAL_PLACES,
     Coordinates,
     convert_to_wgs84,
     parse_crs,
 )
 from app.layers.importer.protocol import InvalidLayerError
-
-Geometries = NDArray[np.object_]
+from app.layers.importer.repair import Geometries, repair_polygons
 
 # ArcGIS and spreadsheet converters write a row without a location as a point with these values.
 _MISSING_ORDINATES = (None, "", "NaN")
@@ -111,21 +109,12 @@ def _build_polygons(features: list[SourceFeature], crs: CRS) -> Parts | None:
         _read_coordinates(rings, crs), indices=_get_parent_indexes(rings)
     )
     geometries = np.asarray(shapely.polygons(closed_rings, indices=_get_parent_indexes(polygons)))
-    parts, polygon_indexes = shapely.get_parts(_repair_polygons(geometries), return_index=True)
+    parts, polygon_indexes = shapely.get_parts(repair_polygons(geometries), return_index=True)
     has_area = ~shapely.is_empty(parts)
     return Parts(
         shapely.orient_polygons(parts[has_area]),
         np.array(feature_indexes)[polygon_indexes[has_area]],
     )
-
-
-def _repair_polygons(polygons: Geometries) -> Geometries:
-    is_invalid = ~shapely.is_valid(polygons)
-    valid = shapely.make_valid(polygons[is_invalid], method="structure", keep_collapsed=False)
-    repaired = polygons.copy()
-    # A repair adds vertices at intersections, and plain rounding could invalidate them again.
-    repaired[is_invalid] = shapely.set_precision(valid, 10**-DECIMAL_PLACES)
-    return repaired
 
 
 def _count_positions(positions: Positions) -> int:

@@ -1,5 +1,6 @@
 """Converts an uploaded file to the one GeoJSON form that phones read (see docs/layers.md)."""
 
+import gzip
 import hashlib
 from collections import defaultdict
 from itertools import pairwise
@@ -17,9 +18,12 @@ from app.layers.importer.protocol import (
     BoundingBox,
     GeometryKind,
     InvalidLayerError,
+    LayerFile,
     LayerFileMetadata,
 )
 
+# Higher levels take several times as long on coordinates, for a few percent of the size.
+COMPRESSION_LEVEL = 4
 HEADER = b'{"type":"FeatureCollection","features":[\n'
 FEATURE_SEPARATOR = b",\n"
 FOOTER = b"\n]}\n"
@@ -31,9 +35,7 @@ _GEOMETRY_KINDS = {
 }
 
 
-def convert_to_normal_form(
-    content: bytes, project_extent: BoundingBox
-) -> tuple[bytes, LayerFileMetadata]:
+def convert_to_normal_form(content: bytes, project_extent: BoundingBox) -> LayerFile:
     features = parse_features(content)
     all_parts = build_parts(features)
     if not all_parts:
@@ -55,7 +57,7 @@ def convert_to_normal_form(
         for geometry in geometries_by_feature[index]
     ]
     normal_form = HEADER + FEATURE_SEPARATOR.join(lines) + FOOTER
-    return normal_form, LayerFileMetadata(
+    metadata = LayerFileMetadata(
         byte_count=len(normal_form),
         sha256=hashlib.sha256(normal_form).hexdigest(),
         bbox=bbox,
@@ -66,6 +68,7 @@ def convert_to_normal_form(
         feature_count=len(lines),
         skipped_feature_count=len(features) - len(drawable_indexes),
     )
+    return LayerFile(metadata, gzip.compress(normal_form, COMPRESSION_LEVEL))
 
 
 def _get_bbox(all_parts: list[Parts]) -> BoundingBox:
