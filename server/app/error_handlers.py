@@ -11,7 +11,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from app.errors import ApiError, ErrorBody, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError, ErrorBody
 from app.schemas import sanitize_text
 
 logger = logging.getLogger(__name__)

@@ -7,8 +7,9 @@ from starlette.datastructures import MutableHeaders
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from app.error_codes import ErrorCode
 from app.error_handlers import build_error_response
-from app.errors import ApiError, ErrorCode
+from app.errors import ApiError
 from app.limits import MAX_JSON_BODY_BYTES
 
 logger = logging.getLogger("app.requests")

@@ -14,7 +14,8 @@ from pydantic import ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.database import release_connection
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.schemas import Schema
 
 MAX_TEXT_PART_COUNT = 256

@@ -8,7 +8,8 @@ from uuid import UUID
 from PIL import Image, ImageOps
 
 from app.attachments.models import get_attachment_key
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.storage import Storage
 
 THUMBNAIL_SIZE = (480, 480)
@@ -48,7 +49,7 @@ async def get_thumbnail_path(storage: Storage, attachment_id: UUID) -> Path:
 def _write_thumbnail(storage: Storage, original_key: str, thumbnail_key: str) -> None:
     with storage.get_path(original_key).open("rb") as original:
         try:
-            thumbnail = _render_thumbnail(original)
+            thumbnail = render_thumbnail(original, THUMBNAIL_SIZE)
         except DECODE_ERRORS as error:
             detail = f"attachment is not a decodable image of at most {MAX_DECODED_PIXELS} pixels"
             raise ApiError(415, ErrorCode.NOT_AN_IMAGE, detail) from error
@@ -56,12 +57,13 @@ def _write_thumbnail(storage: Storage, original_key: str, thumbnail_key: str) ->
         target.write(thumbnail)
 
 
-def _render_thumbnail(original: BinaryIO) -> bytes:
+def render_thumbnail(original: BinaryIO, size: tuple[int, int]) -> bytes:
+    """Return an upright JPEG that fits `size`, or raise one of `DECODE_ERRORS`."""
     image = Image.open(original, formats=IMAGE_FORMATS)
-    image.draft("RGB", THUMBNAIL_SIZE)
+    image.draft("RGB", size)
     if image.width * image.height > MAX_DECODED_PIXELS:
         raise Image.DecompressionBombError(f"size={image.size}")
-    image.thumbnail(THUMBNAIL_SIZE)
+    image.thumbnail(size)
     upright = ImageOps.exif_transpose(image).convert("RGBA")
     opaque = Image.new("RGB", upright.size, "white")
     opaque.paste(upright, mask=upright)

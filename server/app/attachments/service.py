@@ -10,7 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.attachments.models import AttachmentRecord, get_attachment_key
 from app.attachments.schemas import AttachmentReceipt, get_remote_url
 from app.database import execute_statement, release_connection
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.storage import Storage
 from app.surveys.models import SurveyRecord, SurveyStatus
 

@@ -8,7 +8,8 @@ from app.auth.schemas import AuthSession, Credentials, PasswordChange, Registrat
 from app.auth.sessions import issue_token, revoke_user_tokens
 from app.auth.throttle import build_password_throttle, clear_email_failures
 from app.database import release_connection
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.invites.service import find_invite, redeem_invite, require_active_invite
 from app.projects.access import select_user_memberships
 

@@ -17,7 +17,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import FailureCounterRecord
 from app.database import get_utc_now
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 
 WINDOW = timedelta(minutes=15)
 MAX_PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS = 10

@@ -3,7 +3,8 @@
 from collections import Counter
 from collections.abc import Iterable, Iterator
 
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.forms.schemas import (
     ATTACHMENT_TYPES,
     CHOICE_TYPES,

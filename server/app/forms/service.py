@@ -7,7 +7,8 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ApiError, ErrorCode, NotFoundError
+from app.error_codes import ErrorCode
+from app.errors import ApiError, NotFoundError
 from app.forms.models import FormRecord, FormVersionRecord
 from app.forms.rules import validate_form
 from app.forms.schemas import Form, FormCreate, FormUpdate, parse_steps

@@ -7,7 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import UserRecord
 from app.auth.throttle import build_invite_throttle
-from app.errors import ApiError, ErrorCode, NotFoundError
+from app.error_codes import ErrorCode
+from app.errors import ApiError, NotFoundError
 from app.invites.models import InviteRecord, InviteState
 from app.invites.schemas import Invite, InviteCheck, InviteCreate, InviteStatus
 from app.projects.access import lock_project, require_admin

@@ -10,7 +10,8 @@ from sqlmodel.sql.expression import SelectOfScalar
 from app.auth.dependencies import CurrentUser
 from app.auth.models import UserRecord
 from app.database import SessionDep
-from app.errors import ApiError, ErrorCode, NotFoundError
+from app.error_codes import ErrorCode
+from app.errors import ApiError, NotFoundError
 from app.projects.models import MembershipRecord, ProjectRecord, Role
 
 IS_ACTIVE_MEMBERSHIP = col(MembershipRecord.removed_at).is_(None)

@@ -7,7 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import UserRecord
 from app.database import get_utc_now
-from app.errors import ApiError, ErrorCode, NotFoundError
+from app.error_codes import ErrorCode
+from app.errors import ApiError, NotFoundError
 from app.invites.service import list_active_invites
 from app.projects.access import IS_ACTIVE_MEMBERSHIP
 from app.projects.models import MembershipRecord, Role

@@ -5,7 +5,8 @@ from fastapi import Depends
 
 from app.auth.dependencies import CurrentUser
 from app.database import SessionDep
-from app.errors import ApiError, ErrorCode, NotFoundError
+from app.error_codes import ErrorCode
+from app.errors import ApiError, NotFoundError
 from app.projects.access import require_admin, require_member
 from app.surveys.models import SurveyRecord
 

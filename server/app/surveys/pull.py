@@ -2,7 +2,8 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import UserRecord
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.projects.access import require_member, select_user_memberships
 from app.projects.models import MembershipRecord
 from app.surveys.models import SurveyRecord

@@ -8,7 +8,8 @@ from sqlmodel import col, func, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import UserRecord
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.surveys.models import RejectionRecord, SubmissionRecord, SurveyRecord, SurveyStatus
 from app.surveys.queries import (
     IS_CURRENT_SUBMISSION,

@@ -13,7 +13,8 @@ from app.attachments.models import AttachmentRecord
 from app.attachments.schemas import ManifestEntry
 from app.auth.models import UserRecord
 from app.database import execute_statement, get_utc_now
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.forms.models import FormRecord, FormVersionRecord
 from app.forms.schemas import FormField, list_fields, parse_steps
 from app.projects.access import require_member

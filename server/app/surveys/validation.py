@@ -13,7 +13,8 @@ from enum import StrEnum, auto
 from pydantic import ValidationError
 
 from app.attachments.schemas import ManifestEntry
-from app.errors import ApiError, ErrorCode
+from app.error_codes import ErrorCode
+from app.errors import ApiError
 from app.forms.schemas import ATTACHMENT_TYPES, FieldType, FormField
 from app.limits import MAX_TEXT_ANSWER_LENGTH
 from app.schemas import WHITESPACE, Location, sanitize_text
