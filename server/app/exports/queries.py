@@ -32,9 +32,9 @@ async def count_surveys(session: AsyncSession, survey_filter: SurveyFilter) -> i
 
 async def list_fields_by_version(session: AsyncSession, form_id: UUID) -> list[list[FormField]]:
     """Return the fields of every version, newest version first."""
-    stored_versions = await session.exec(
-        select(FormVersionRecord.steps)
+    versions = await session.exec(
+        select(FormVersionRecord)
         .where(FormVersionRecord.form_id == form_id)
         .order_by(col(FormVersionRecord.version).desc())
     )
-    return [list_fields(parse_steps(stored_steps)) for stored_steps in stored_versions]
+    return [list_fields(parse_steps(version.steps)) for version in versions]

@@ -91,7 +91,7 @@ def _flatten_answers(row: SurveyRow) -> dict[str, Cell]:
         elif isinstance(answer, float) and answer.is_integer() and abs(answer) < 2**53:
             cells[field_id] = int(answer)
     for field_id, attachment_count in Counter(row.attachment_field_ids).items():
-        cells[f"{field_id}/count"] = attachment_count
+        cells[f"{field_id}/count"] = f"{attachment_count} attached"
     return cells
 
 

@@ -67,7 +67,11 @@ async def delete_layer(session: SessionDep, storage: StorageDep, layer: Editable
     await service.delete_layer(session, storage, layer)
 
 
-@router.get("/layers/{layer_id}/geojson", response_class=GeoJsonResponse)
+@router.get(
+    "/layers/{layer_id}/geojson",
+    response_class=GeoJsonResponse,
+    responses={200: {"content": {GeoJsonResponse.media_type: {"schema": {"type": "object"}}}}},
+)
 async def download_layer_file(
     request: Request, session: SessionDep, storage: StorageDep, layer: ReadableLayer
 ) -> GeoJsonResponse:

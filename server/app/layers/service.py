@@ -9,7 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.child_process import TIMEOUT_SECONDS, run_module
 from app.database import get_utc_now, release_connection
-from app.errors import ApiError, ErrorCode, NotFoundError
+from app.error_codes import ErrorCode
+from app.errors import ApiError, NotFoundError
 from app.forms.models import FormRecord
 from app.forms.service import publish_link_change
 from app.layers.importer.protocol import InvalidLayerError, LayerFile
@@ -144,7 +145,7 @@ def _require_property(property_names: list[str], requested_name: str | None) -> 
     name = _find_property(property_names, requested_name)
     if requested_name and name is None:
         detail = f"no feature has labelProperty={requested_name!r:.200}"
-        raise InvalidLayerError(ErrorCode.LAYER_UNKNOWN_LABEL_PROPERTY, detail)
+        raise ApiError(422, ErrorCode.LAYER_UNKNOWN_LABEL_PROPERTY, detail)
     return name
 
 

@@ -7,13 +7,12 @@ from pathlib import Path
 
 import fontpkg_inter  # type: ignore[import-untyped]
 import typst
-from PIL import Image, ImageOps
 
+from app.attachments.images import DECODE_ERRORS, render_thumbnail
 from app.exports.report.schemas import SiteReport
 
 # 300 dpi at the printed width of 84 mm, which keeps a report small enough to email.
-PHOTO_EDGE_PIXELS = 1000
-JPEG_QUALITY = 80
+MAX_PHOTO_SIZE = (1000, 1000)
 
 logger = logging.getLogger(__name__)
 
@@ -37,13 +36,12 @@ def write_print_copy(original_path: Path, working_directory: Path) -> Path | Non
     """Return the copy's relative path, or None if the original is not a decodable image."""
     relative_path = Path(f"{original_path.name}.jpg")
     try:
-        with Image.open(original_path, formats=["JPEG", "PNG", "WEBP"]) as image:
-            image.thumbnail((PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS), reducing_gap=1)
-            print_copy = ImageOps.exif_transpose(image).convert("RGB")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+        with original_path.open("rb") as original:
+            content = render_thumbnail(original, MAX_PHOTO_SIZE)
+    except DECODE_ERRORS as error:
         logger.warning("cannot decode photo path=%s: %s", original_path, error)
         return None
-    print_copy.save(working_directory / relative_path, quality=JPEG_QUALITY)
+    (working_directory / relative_path).write_bytes(content)
     return relative_path
 
 

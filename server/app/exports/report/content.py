@@ -8,9 +8,17 @@ from app.exports.report import formatting
 from app.exports.report.photos import build_photos
 from app.exports.report.schemas import ReportRow, ReportStep, SiteReport
 from app.forms.models import FormVersionRecord
-from app.forms.schemas import FieldType, FormField, list_fields, parse_steps
+from app.forms.schemas import ATTACHMENT_TYPES, FieldType, FormField, list_fields, parse_steps
 from app.storage import Storage
+from app.surveys.models import SurveyStatus
 from app.surveys.schemas import HistoryEntry, Survey
+
+# The reader is outside the project, and does not know the app's terms.
+STATUS_LABELS = {
+    SurveyStatus.SUBMITTED: "Waiting for attachments",
+    SurveyStatus.SYNCED: "Received in full",
+    SurveyStatus.REJECTED: "Rejected",
+}
 
 
 def build_report(
@@ -28,7 +36,7 @@ def build_report(
         form_name=form.name,
         author_name=survey.author_name,
         status=survey.status,
-        status_label=survey.status.capitalize(),
+        status_label=STATUS_LABELS[survey.status],
         facts=_build_facts(survey, time_zone),
         notices=_build_notices(survey),
         steps=[
@@ -69,6 +77,8 @@ def _build_row(survey: Survey, field: FormField) -> ReportRow:
     value = None
     if field.id in survey.answers:
         value = formatting.format_answer(survey.answers[field.id], field.type)
+    elif field.type in ATTACHMENT_TYPES and not attachments:
+        value = "None attached"
     elif field.type == FieldType.FILE:
         value = "\n".join(map(_describe_file, attachments))
     elif attachments:

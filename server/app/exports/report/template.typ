@@ -21,7 +21,10 @@
 #set par(leading: 0.6em, spacing: 0.7em)
 #set page(
   paper: "a4",
-  margin: (x: 18mm, top: 16mm, bottom: 22mm),
+  margin: (x: 18mm, top: 20mm, bottom: 22mm),
+  header: context if counter(page).get().first() > 1 {
+    text(size: 7.5pt, fill: secondary, report.siteLabel + " · " + report.formName)
+  },
   footer: context {
     set text(size: 7.5pt, fill: secondary)
     grid(

@@ -10,7 +10,7 @@ import shapely
 from numpy.typing import NDArray
 from pyproj import CRS
 
-from app.errors import ErrorCode
+from app.error_codes import ErrorCode
 from app.layers.importer.parsing import Positions, SourceFeature
 from app.layers.importer.projection import (
     Coordinates,
@@ -108,7 +108,9 @@ def _build_polygons(features: list[SourceFeature], crs: CRS) -> Parts | None:
     closed_rings = shapely.linearrings(
         _read_coordinates(rings, crs), indices=_get_parent_indexes(rings)
     )
-    geometries = np.asarray(shapely.polygons(closed_rings, indices=_get_parent_indexes(polygons)))
+    geometries = np.asarray(
+        shapely.polygons(np.asarray(closed_rings), indices=_get_parent_indexes(polygons))
+    )
     parts, polygon_indexes = shapely.get_parts(repair_polygons(geometries), return_index=True)
     has_area = ~shapely.is_empty(parts)
     return Parts(

@@ -10,7 +10,7 @@ import numpy as np
 import shapely
 from pydantic_core import PydanticSerializationError, to_json
 
-from app.errors import ErrorCode
+from app.error_codes import ErrorCode
 from app.layers.importer.geometry import Parts, build_parts
 from app.layers.importer.parsing import JsonObject, SourceFeature, parse_features
 from app.layers.importer.projection import DECIMAL_PLACES
@@ -98,7 +98,7 @@ def _check_axis_order(bbox: BoundingBox, project_extent: BoundingBox) -> None:
 def _build_geometries(parts: Parts) -> dict[int, JsonObject]:
     """Return one GeoJSON geometry per source feature index."""
     _, coordinates, offset_levels = shapely.to_ragged_array(parts.geometries)
-    nested_coordinates = coordinates.round(DECIMAL_PLACES).tolist()
+    nested_coordinates: list[Any] = coordinates.round(DECIMAL_PLACES).tolist()
     for offsets in offset_levels:
         nested_coordinates = [
             nested_coordinates[start:end] for start, end in pairwise(offsets.tolist())

@@ -4,7 +4,7 @@ import json
 from dataclasses import dataclass, field
 from typing import Any
 
-from app.errors import ErrorCode
+from app.error_codes import ErrorCode
 from app.layers.importer.protocol import InvalidLayerError
 
 JsonObject = dict[str, Any]
@@ -61,9 +61,10 @@ def _get_feature_members(document: JsonObject) -> list[Any]:
     root_type = document.get("type")
     if root_type == "Topology":
         raise InvalidLayerError(ErrorCode.LAYER_TOPOJSON, "root type=Topology is TopoJSON")
-    if root_type != "FeatureCollection" and {"geometryType", "spatialReference"} & document.keys():
-        raise InvalidLayerError(ErrorCode.LAYER_ESRI_JSON, "the root has Esri JSON members")
     members = document.get("features")
+    first_member = members[0] if isinstance(members, list) and members else None
+    if root_type != "FeatureCollection" and any(map(_has_esri_members, [document, first_member])):
+        raise InvalidLayerError(ErrorCode.LAYER_ESRI_JSON, "the file has Esri JSON members")
     if root_type == "FeatureCollection" and isinstance(members, list):
         return members
     if root_type == "Feature" or _is_geometry(document):
@@ -71,6 +72,11 @@ def _get_feature_members(document: JsonObject) -> list[Any]:
     raise InvalidLayerError(
         ErrorCode.LAYER_NOT_GEOJSON, "the root is not a FeatureCollection, Feature or geometry"
     )
+
+
+def _has_esri_members(value: object) -> bool:
+    esri_names = {"attributes", "geometryType", "spatialReference"}
+    return isinstance(value, dict) and not esri_names.isdisjoint(value)
 
 
 def _is_geometry(member: JsonObject) -> bool:

@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 from pyproj import CRS, Transformer
 from pyproj.exceptions import ProjError
 
-from app.errors import ErrorCode
+from app.error_codes import ErrorCode
 from app.layers.importer.protocol import InvalidLayerError
 
 Coordinates = NDArray[np.float64]
@@ -21,8 +21,10 @@ FIRST_ESRI_CODE = 100_000
 LEGACY_WEB_MERCATOR_CODE = 900_913
 
 _WGS84_NAME_PATTERN = re.compile(r'CRS:?84|"WGS[ _]?(19)?84"', re.IGNORECASE)
-# Matches the last code of EPSG:28355, of OGC URNs and URLs, of WKT and of {"wkid": 28355}.
-_AUTHORITY_CODE_PATTERN = re.compile(r"(?:EPSG|ESRI|WKID).{0,40}?\b(\d{4,6})\b", re.IGNORECASE)
+# Matches EPSG:28355, OGC URNs and URLs, {"code": 28355} and {"wkid": 28355}.
+_AUTHORITY_CODE_PATTERN = re.compile(
+    r'(?:EPSG|ESRI|WKID|"code").{0,12}?\b(\d{4,6})\b', re.IGNORECASE
+)
 
 
 def parse_crs(crs_member: object) -> CRS:
@@ -33,10 +35,10 @@ def parse_crs(crs_member: object) -> CRS:
     unknown_crs_error = InvalidLayerError(
         ErrorCode.LAYER_UNKNOWN_CRS, f"unsupported crs={text:.200}"
     )
-    codes = _AUTHORITY_CODE_PATTERN.findall(text)
-    if not codes:
+    code_match = _AUTHORITY_CODE_PATTERN.search(text)
+    if code_match is None:
         raise unknown_crs_error
-    code = int(codes[-1])
+    code = int(code_match[1])
     is_esri_code = FIRST_ESRI_CODE <= code < LEGACY_WEB_MERCATOR_CODE
     try:
         crs = CRS.from_authority("ESRI" if is_esri_code else "EPSG", code)

@@ -6,7 +6,7 @@ Both sides import this module, so it loads neither the geometry libraries nor th
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
-from app.errors import ErrorCode
+from app.error_codes import ErrorCode
 
 BoundingBox = tuple[float, float, float, float]
 

@@ -46,7 +46,9 @@ def _repair_around_holes(polygon: Polygon) -> MultiPolygon:
     remainder = Polygon(shell, hole_rings[~is_isolated].tolist())
     parts = []
     for part in shapely.get_parts(_make_valid(np.array([remainder]))):
-        contained_indexes = hole_tree.query(part, predicate="contains_properly")
-        restored_rings = hole_rings[contained_indexes[is_isolated[contained_indexes]]]
-        parts.append(Polygon(part.exterior, [*part.interiors, *restored_rings]))
-    return MultiPolygon(parts)
+        shapely.prepare(part)
+        is_in_part = is_isolated & shapely.intersects(part, holes)
+        parts.append(Polygon(part.exterior, [*part.interiors, *hole_rings[is_in_part]]))
+        is_isolated &= ~is_in_part
+    # Some converters list islands as holes. GEOS, too, turns a hole outside the shell into a part.
+    return MultiPolygon([*parts, *holes[is_isolated]])
