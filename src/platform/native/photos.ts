@@ -1,0 +1,3 @@
+import type { PhotoAdapters } from '../photos';
+
+export const photos: PhotoAdapters = {};

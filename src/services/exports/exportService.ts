@@ -1,0 +1,5 @@
+import type { ServiceContext } from '../serviceContext';
+
+export class ExportService {
+  constructor(private readonly context: ServiceContext) {}
+}

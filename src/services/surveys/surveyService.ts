@@ -1,0 +1,167 @@
+import type { Form } from '../../api/types';
+import { AppError, logError } from '../../core/errors';
+import { MAX_NAME_LENGTH } from '../../core/limits';
+import {
+  canReopenSurvey,
+  type DraftContent,
+  getReviewStepIndex,
+  type LocalSurvey,
+} from '../../core/surveys/survey';
+import { isSurveyValid } from '../../core/surveys/surveyValidation';
+import type { Executor } from '../../database/database';
+import { listAttachments } from '../../database/repositories/attachments';
+import { type FormVersion, getFormVersion } from '../../database/repositories/forms';
+import { dequeueSurveys } from '../../database/repositories/outbox';
+import { hasQueuedPhotos } from '../../database/repositories/photoQueue';
+import {
+  countSurveysByStatus,
+  countUnsyncedSurveys,
+  listSurveySummaries,
+  type StatusCounts,
+  type SurveyListFilter,
+  type SurveyScopeFilter,
+  type SurveySummary,
+} from '../../database/repositories/surveyList';
+import {
+  deleteUnsubmittedDraft,
+  getSurvey,
+  saveSurveys,
+  updateDraft,
+  updateSurveyState,
+} from '../../database/repositories/surveys';
+import type { AttachmentServices } from '../attachments/attachmentServices';
+import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
+import { queueSubmission } from '../sync/outboxTransitions';
+
+export type DraftSite = Partial<Pick<DraftContent, 'siteLabel' | 'location'>>;
+
+async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Promise<void> {
+  const { steps } = await getFormVersion(transaction, survey.formId, survey.formVersion);
+  if (await hasQueuedPhotos(transaction, survey.id)) {
+    throw new AppError('photos_processing', `surveyId=${survey.id} has queued photos`);
+  }
+  if (!isSurveyValid(survey, steps, await listAttachments(transaction, survey.id))) {
+    throw new AppError('invalid_answer', `surveyId=${survey.id} violates its form's rules`);
+  }
+}
+
+/** The life of a survey on this phone. No method uses the network. */
+export class SurveyService {
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly attachmentServices: AttachmentServices,
+    private readonly requestSync: () => void,
+  ) {}
+
+  getSurvey(surveyId: string): Promise<LocalSurvey> {
+    return getSurvey(this.context.database.executor, surveyId);
+  }
+
+  getSurveyForm(survey: LocalSurvey): Promise<FormVersion> {
+    return getFormVersion(this.context.database.executor, survey.formId, survey.formVersion);
+  }
+
+  listSurveys(filter: SurveyListFilter, limit: number): Promise<SurveySummary[]> {
+    return listSurveySummaries(this.context.database.executor, filter, limit);
+  }
+
+  countSurveysByStatus(filter: SurveyScopeFilter): Promise<StatusCounts> {
+    return countSurveysByStatus(this.context.database.executor, filter);
+  }
+
+  countUnsyncedSurveys(): Promise<number> {
+    return countUnsyncedSurveys(this.context.database.executor);
+  }
+
+  async createDraft(form: Form, site: DraftSite = {}): Promise<LocalSurvey> {
+    const { user, device, database, changes } = this.context;
+    const createdAt = getCurrentTimestamp(this.context);
+    const draft: LocalSurvey = {
+      id: device.cryptography.createUuid(),
+      projectId: form.projectId,
+      formId: form.id,
+      formVersion: form.version,
+      authorId: user.id,
+      authorName: user.name,
+      siteLabel: site.siteLabel?.slice(0, MAX_NAME_LENGTH) ?? '',
+      location: site.location ?? null,
+      isAccuracyConfirmed: false,
+      answers: {},
+      stepIndex: 0,
+      status: 'draft',
+      syncState: 'local',
+      syncError: null,
+      submissionId: null,
+      rejection: null,
+      createdAt,
+      updatedAt: createdAt,
+      submittedAt: null,
+    };
+    await saveSurveys(database.executor, [draft]);
+    changes.notifyListeners('surveys');
+    return draft;
+  }
+
+  /** Runs on every keystroke, so it notifies no listener. The caller does when editing ends. */
+  async saveDraft(surveyId: string, content: DraftContent): Promise<void> {
+    await updateDraft(this.context.database.executor, surveyId, {
+      ...content,
+      authorName: this.context.user.name,
+      updatedAt: getCurrentTimestamp(this.context),
+    });
+  }
+
+  /** Locks a valid draft and queues it, in one transaction. Repeating the call has no effect. */
+  async submitSurvey(surveyId: string): Promise<void> {
+    const { device, database, changes } = this.context;
+    await database.runTransaction(async (transaction) => {
+      const survey = await getSurvey(transaction, surveyId);
+      if (survey.status !== 'draft') {
+        return;
+      }
+      await assertSubmittable(transaction, survey);
+      const submittedAt = getCurrentTimestamp(this.context);
+      await updateSurveyState(transaction, surveyId, {
+        status: 'submitted',
+        submissionId: device.cryptography.createUuid(),
+        rejection: null,
+        submittedAt,
+        updatedAt: submittedAt,
+      });
+      await queueSubmission(transaction, surveyId, submittedAt);
+    });
+    changes.notifyListeners('surveys', 'attachments', 'outbox');
+    this.requestSync();
+  }
+
+  /** Turns the user's rejected or failed survey into a draft. Other surveys are left unchanged. */
+  async reopenSurvey(surveyId: string): Promise<void> {
+    const { user, database, changes } = this.context;
+    await database.runTransaction(async (transaction) => {
+      const survey = await getSurvey(transaction, surveyId);
+      if (!canReopenSurvey(survey, user.id)) {
+        return;
+      }
+      const { steps } = await getFormVersion(transaction, survey.formId, survey.formVersion);
+      await dequeueSurveys(transaction, [surveyId]);
+      await updateSurveyState(transaction, surveyId, {
+        status: 'draft',
+        syncState: 'local',
+        syncError: null,
+        stepIndex: getReviewStepIndex(steps),
+      });
+    });
+    changes.notifyListeners('surveys', 'outbox');
+  }
+
+  async deleteDraft(surveyId: string): Promise<void> {
+    const { device, database, changes } = this.context;
+    const filePaths = await this.attachmentServices.listSurveyFilePaths(surveyId);
+    await deleteUnsubmittedDraft(database.executor, surveyId);
+    for (const path of filePaths) {
+      // A file that cannot be deleted now is an orphan at the next launch.
+      await device.fileSystem.deleteFile(device.fileSystem.getDocumentUri(path)).catch(logError);
+    }
+    changes.notifyListeners('surveys', 'attachments');
+  }
+}
