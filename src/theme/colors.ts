@@ -70,3 +70,19 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
+
+/** A foreground colour, for text and icons. */
+export type ColorName = 'text' | 'secondaryText' | 'primary' | 'onPrimary' | 'onBanner' | Tone;
+
+export function getColor(palette: Palette, name: ColorName): string {
+  switch (name) {
+    case 'text':
+    case 'secondaryText':
+    case 'primary':
+    case 'onPrimary':
+    case 'onBanner':
+      return palette[name];
+    default:
+      return palette.tones[name].text;
+  }
+}

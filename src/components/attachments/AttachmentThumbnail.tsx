@@ -1,0 +1,5 @@
+import type { Attachment } from '../../api/types';
+
+export function AttachmentThumbnail(_props: { attachment: Attachment; size: number }): null {
+  return null;
+}

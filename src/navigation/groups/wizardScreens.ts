@@ -1,0 +1,3 @@
+import { WizardScreen } from '../../screens/wizard/WizardScreen';
+
+export const wizardScreens = { Wizard: WizardScreen };

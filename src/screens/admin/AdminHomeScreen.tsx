@@ -1,0 +1,3 @@
+export function AdminHomeScreen(): null {
+  return null;
+}

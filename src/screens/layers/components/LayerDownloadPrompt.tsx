@@ -1,0 +1,3 @@
+export function LayerDownloadPrompt(): null {
+  return null;
+}

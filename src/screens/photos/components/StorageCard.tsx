@@ -1,0 +1,3 @@
+export function StorageCard(): null {
+  return null;
+}

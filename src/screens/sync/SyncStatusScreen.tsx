@@ -1,0 +1,3 @@
+export function SyncStatusScreen(): null {
+  return null;
+}
