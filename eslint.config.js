@@ -35,7 +35,15 @@ const strictTypeCheckedRules = Object.assign(
 );
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'build', 'ios', 'server', '**/.expo', 'src/api/schema.d.ts']),
+  globalIgnores([
+    'android',
+    'build',
+    'dev/preview/dist',
+    'ios',
+    'server',
+    '**/.expo',
+    'src/api/schema.d.ts',
+  ]),
   expoConfig,
   {
     rules: {

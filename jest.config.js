@@ -14,7 +14,10 @@ const [expoPackagesPattern, ...otherPatterns] = expoPreset.transformIgnorePatter
 
 const commonOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  transformIgnorePatterns: [`${expoPackagesPattern}(?!${ESM_PACKAGES.join('|')})`, ...otherPatterns],
+  transformIgnorePatterns: [
+    `${expoPackagesPattern}(?!${ESM_PACKAGES.join('|')})`,
+    ...otherPatterns,
+  ],
 };
 
 function createNodeProject(displayName, testMatch) {
@@ -33,7 +36,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    testEnvironment: '<rootDir>/test/setup/phoneEnvironment.js',
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.js',
+      '<rootDir>/test/setup/mapModules.js',
+    ],
   };
 }
 

@@ -1,0 +1,3 @@
+import type { PhotoAdapters } from '../../../src/platform/photos';
+
+export const photos: PhotoAdapters = {};

@@ -1,0 +1,5 @@
+import type { FakeFileSystem } from './fakeFileSystem';
+
+export class FakePhotos {
+  constructor(private readonly fileSystem: FakeFileSystem) {}
+}

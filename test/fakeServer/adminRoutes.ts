@@ -1,0 +1,5 @@
+import type { Hono } from 'hono';
+
+import type { ServerState } from './state';
+
+export function addAdminRoutes(app: Hono, state: ServerState): void {}

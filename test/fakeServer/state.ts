@@ -1,0 +1,67 @@
+import type {
+  Form,
+  HistoryEntry,
+  Invite,
+  Layer,
+  Project,
+  Role,
+  Survey,
+  User,
+} from '../../src/api/types';
+
+export interface StoredUser extends Pick<User, 'id' | 'name' | 'email' | 'createdAt'> {
+  password: string;
+  /** By project id. A removed member's role is null. */
+  roles: Map<string, Role | null>;
+}
+
+export interface StoredSurvey extends Pick<Survey, 'id' | 'projectId' | 'formId'> {
+  author: StoredUser;
+  /** Oldest first. The last one is `current`. */
+  submissions: HistoryEntry[];
+  current: HistoryEntry;
+  changeNumber: number;
+}
+
+/** The fake server's database. */
+export class ServerState {
+  readonly users: StoredUser[] = [];
+  readonly usersByToken = new Map<string, StoredUser>();
+  readonly projects = new Map<string, Omit<Project, 'role'>>();
+  readonly invites = new Map<string, Omit<Invite, 'state'>>();
+  /** By form id, oldest first. */
+  readonly formVersions = new Map<string, Form[]>();
+  readonly surveys = new Map<string, StoredSurvey>();
+  readonly attachmentFiles = new Map<string, Uint8Array<ArrayBuffer>>();
+  readonly layers = new Map<string, { layer: Layer; geojson: string }>();
+
+  private lastChangeNumber = 0;
+
+  recordChange(survey: StoredSurvey): void {
+    this.lastChangeNumber += 1;
+    survey.changeNumber = this.lastChangeNumber;
+    this.surveys.set(survey.id, survey);
+  }
+
+  describeSurvey({ id, projectId, formId, author, current }: StoredSurvey): Survey {
+    const attachments = current.attachments.map((attachment) => ({
+      ...attachment,
+      remoteUrl: this.attachmentFiles.has(attachment.id) ? `/attachments/${attachment.id}` : null,
+    }));
+    const missingAttachmentIds = attachments
+      .filter((attachment) => attachment.remoteUrl === null)
+      .map((attachment) => attachment.id);
+    const deliveryStatus = missingAttachmentIds.length > 0 ? 'submitted' : 'synced';
+    return {
+      ...current,
+      id,
+      projectId,
+      formId,
+      authorId: author.id,
+      authorName: author.name,
+      attachments,
+      missingAttachmentIds,
+      status: current.rejection ? 'rejected' : deliveryStatus,
+    };
+  }
+}

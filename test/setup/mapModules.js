@@ -1,0 +1,1 @@
+// react-native-maps mock
