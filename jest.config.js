@@ -2,10 +2,15 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = [
   '@shopify/flash-list',
+  'filename-reserved-regex',
+  'filenamify',
   'flatbush',
   'flatqueue',
   'geokdbush',
   'kdbush',
+  'lineclip',
+  'polylabel',
+  'robust-predicates',
   'supercluster',
   'tinyqueue',
 ];
