@@ -1,4 +1,5 @@
 import type {
+  AnswerValue,
   Attachment,
   FormStep,
   Location,
@@ -15,6 +16,8 @@ export type Answers = Survey['answers'];
 
 export const SURVEY_STATUSES: LocalSurveyStatus[] = ['draft', 'submitted', 'synced', 'rejected'];
 
+export const SITE_STEP_INDEX = 0;
+
 /** What the wizard edits and autosaves. */
 export interface DraftContent {
   siteLabel: string;
@@ -25,6 +28,14 @@ export interface DraftContent {
   answers: Answers;
   stepIndex: number;
 }
+
+export const EMPTY_DRAFT_CONTENT: DraftContent = {
+  siteLabel: '',
+  location: null,
+  isAccuracyConfirmed: false,
+  answers: {},
+  stepIndex: SITE_STEP_INDEX,
+};
 
 /** A survey as this phone holds it. */
 export interface LocalSurvey extends DraftContent {
@@ -55,6 +66,11 @@ export interface LocalAttachment extends Attachment {
   localPath: string | null;
   thumbnailPath: string | null;
   uploadState: UploadState;
+}
+
+/** A field id such as `constructor` must not read a property of `Object.prototype`. */
+export function getAnswer(answers: Answers, fieldId: string): AnswerValue | undefined {
+  return Object.hasOwn(answers, fieldId) ? answers[fieldId] : undefined;
 }
 
 export function canDeleteSurvey(survey: Pick<LocalSurvey, 'status' | 'submissionId'>): boolean {

@@ -1,53 +1,69 @@
 import type { FormField, FormStep, Location } from '../../api/types';
-import { validateField, type Violation } from './fieldValidation';
-import type { Answers, DraftContent } from './survey';
+import { getViolationMessage } from './answerText';
+import { validateField } from './fieldValidation';
+import { type Answers, type DraftContent, getAnswer, SITE_STEP_INDEX } from './survey';
 
 export const MAX_ACCEPTED_ACCURACY_M = 50;
 
-export type SiteViolation = 'label_required' | 'location_required' | 'accuracy_unconfirmed';
+// A field id starts with a letter or digit, so these keys collide with none.
+export const SITE_LABEL_KEY = '#siteLabel';
+export const SITE_LOCATION_KEY = '#location';
 
-export interface FieldViolation {
-  field: FormField;
-  violation: Violation;
+type AttachmentReferences = readonly { fieldId: string }[];
+
+export interface SurveyError {
+  stepIndex: number;
+  /** A field id, `SITE_LABEL_KEY` or `SITE_LOCATION_KEY`. */
+  fieldKey: string;
+  message: string;
 }
 
 export function hasAcceptedAccuracy({ accuracyM }: Location): boolean {
   return accuracyM !== null && accuracyM <= MAX_ACCEPTED_ACCURACY_M;
 }
 
-export function validateSite(draft: DraftContent): SiteViolation[] {
-  const violations: SiteViolation[] = [];
-  if (draft.siteLabel.trim() === '') {
-    violations.push('label_required');
-  }
+export function needsAccuracyConfirmation({ location, isAccuracyConfirmed }: DraftContent): boolean {
+  return location !== null && !hasAcceptedAccuracy(location) && !isAccuracyConfirmed;
+}
+
+export function getSiteLabelError({ siteLabel }: DraftContent): string | null {
+  return siteLabel.trim() === '' ? 'Enter a site label to continue' : null;
+}
+
+export function getSiteLocationError(draft: DraftContent): string | null {
   if (draft.location === null) {
-    violations.push('location_required');
-  } else if (!hasAcceptedAccuracy(draft.location) && !draft.isAccuracyConfirmed) {
-    violations.push('accuracy_unconfirmed');
+    return 'Record the site’s location to continue';
   }
-  return violations;
+  return needsAccuracyConfirmation(draft) ? 'Confirm this location, or record a better one' : null;
 }
 
-/** Returns the violations of the step's fields, in display order. */
-export function validateStep(
-  step: FormStep,
+export function getFieldError(
+  field: FormField,
   answers: Answers,
-  attachments: readonly { fieldId: string }[],
-): FieldViolation[] {
-  return step.fields.flatMap((field) => {
-    const attachmentCount = attachments.filter(({ fieldId }) => fieldId === field.id).length;
-    const violation = validateField(field, answers[field.id], attachmentCount);
-    return violation ? [{ field, violation }] : [];
-  });
+  attachments: AttachmentReferences = [],
+): string | null {
+  const answer = getAnswer(answers, field.id);
+  const attachmentCount = attachments.filter(({ fieldId }) => fieldId === field.id).length;
+  const violation = validateField(field, answer, attachmentCount);
+  return violation && getViolationMessage(field, violation, answer);
 }
 
-export function isSurveyValid(
+/** Returns what keeps `draft` from being submitted, in display order. */
+export function listSurveyErrors(
   draft: DraftContent,
   steps: FormStep[],
-  attachments: readonly { fieldId: string }[],
-): boolean {
-  return (
-    validateSite(draft).length === 0 &&
-    steps.every((step) => validateStep(step, draft.answers, attachments).length === 0)
-  );
+  attachments: AttachmentReferences,
+): SurveyError[] {
+  const results = [
+    { stepIndex: SITE_STEP_INDEX, fieldKey: SITE_LABEL_KEY, message: getSiteLabelError(draft) },
+    { stepIndex: SITE_STEP_INDEX, fieldKey: SITE_LOCATION_KEY, message: getSiteLocationError(draft) },
+    ...steps.flatMap((step, formStepIndex) =>
+      step.fields.map((field) => ({
+        stepIndex: formStepIndex + 1,
+        fieldKey: field.id,
+        message: getFieldError(field, draft.answers, attachments),
+      })),
+    ),
+  ];
+  return results.filter((result): result is SurveyError => result.message !== null);
 }

@@ -1,3 +1,4 @@
+import { FormPreviewScreen } from '../../screens/wizard/FormPreviewScreen';
 import { WizardScreen } from '../../screens/wizard/WizardScreen';
 
-export const wizardScreens = { Wizard: WizardScreen };
+export const wizardScreens = { Wizard: WizardScreen, FormPreview: FormPreviewScreen };

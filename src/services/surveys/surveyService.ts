@@ -7,7 +7,7 @@ import {
   getReviewStepIndex,
   type LocalSurvey,
 } from '../../core/surveys/survey';
-import { isSurveyValid } from '../../core/surveys/surveyValidation';
+import { listSurveyErrors } from '../../core/surveys/surveyValidation';
 import type { Executor } from '../../database/database';
 import { listAttachments } from '../../database/repositories/attachments';
 import { type FormVersion, getFormVersion } from '../../database/repositories/forms';
@@ -40,8 +40,9 @@ async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Pr
   if (await hasQueuedPhotos(transaction, survey.id)) {
     throw new AppError('photos_processing', `surveyId=${survey.id} has queued photos`);
   }
-  if (!isSurveyValid(survey, steps, await listAttachments(transaction, survey.id))) {
-    throw new AppError('invalid_answer', `surveyId=${survey.id} violates its form's rules`);
+  const [error] = listSurveyErrors(survey, steps, await listAttachments(transaction, survey.id));
+  if (error) {
+    throw new AppError('invalid_answer', `surveyId=${survey.id} has invalid fieldKey=${error.fieldKey}`);
   }
 }
 
