@@ -1,4 +1,5 @@
 import type { FormField, FormStep, Location } from '../../api/types';
+import { MAX_NAME_LENGTH } from '../limits';
 import { getViolationMessage } from './answerText';
 import { validateField } from './fieldValidation';
 import { type Answers, type DraftContent, getAnswer, SITE_STEP_INDEX } from './survey';
@@ -9,13 +10,16 @@ export const MAX_ACCEPTED_ACCURACY_M = 50;
 export const SITE_LABEL_KEY = '#siteLabel';
 export const SITE_LOCATION_KEY = '#location';
 
-type AttachmentReferences = readonly { fieldId: string }[];
+export type AttachmentReferences = readonly { fieldId: string }[];
 
-export interface SurveyError {
-  stepIndex: number;
+interface FieldError {
   /** A field id, `SITE_LABEL_KEY` or `SITE_LOCATION_KEY`. */
   fieldKey: string;
   message: string;
+}
+
+export interface SurveyError extends FieldError {
+  stepIndex: number;
 }
 
 export function hasAcceptedAccuracy({ accuracyM }: Location): boolean {
@@ -26,7 +30,10 @@ export function needsAccuracyConfirmation({ location, isAccuracyConfirmed }: Dra
   return location !== null && !hasAcceptedAccuracy(location) && !isAccuracyConfirmed;
 }
 
-export function getSiteLabelError({ siteLabel }: DraftContent): string | null {
+export function getSiteLabelError(siteLabel: string): string | null {
+  if (siteLabel.length > MAX_NAME_LENGTH) {
+    return `Use at most ${MAX_NAME_LENGTH} characters`;
+  }
   return siteLabel.trim() === '' ? 'Enter a site label to continue' : null;
 }
 
@@ -48,22 +55,38 @@ export function getFieldError(
   return violation && getViolationMessage(field, violation, answer);
 }
 
+function isFieldError(result: { fieldKey: string; message: string | null }): result is FieldError {
+  return result.message !== null;
+}
+
+function validateSite(draft: DraftContent): FieldError[] {
+  return [
+    { fieldKey: SITE_LABEL_KEY, message: getSiteLabelError(draft.siteLabel) },
+    { fieldKey: SITE_LOCATION_KEY, message: getSiteLocationError(draft) },
+  ].filter(isFieldError);
+}
+
+export function validateStep(
+  step: FormStep,
+  answers: Answers,
+  attachments: AttachmentReferences,
+): FieldError[] {
+  return step.fields
+    .map((field) => ({ fieldKey: field.id, message: getFieldError(field, answers, attachments) }))
+    .filter(isFieldError);
+}
+
 /** Returns what keeps `draft` from being submitted, in display order. */
 export function listSurveyErrors(
   draft: DraftContent,
   steps: FormStep[],
   attachments: AttachmentReferences,
 ): SurveyError[] {
-  const results = [
-    { stepIndex: SITE_STEP_INDEX, fieldKey: SITE_LABEL_KEY, message: getSiteLabelError(draft) },
-    { stepIndex: SITE_STEP_INDEX, fieldKey: SITE_LOCATION_KEY, message: getSiteLocationError(draft) },
-    ...steps.flatMap((step, formStepIndex) =>
-      step.fields.map((field) => ({
-        stepIndex: formStepIndex + 1,
-        fieldKey: field.id,
-        message: getFieldError(field, draft.answers, attachments),
-      })),
-    ),
+  const errorsByStep = [
+    validateSite(draft),
+    ...steps.map((step) => validateStep(step, draft.answers, attachments)),
   ];
-  return results.filter((result): result is SurveyError => result.message !== null);
+  return errorsByStep.flatMap((errors, stepIndex) =>
+    errors.map((error) => ({ ...error, stepIndex })),
+  );
 }
