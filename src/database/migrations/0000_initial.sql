@@ -25,6 +25,15 @@ CREATE TABLE `attachments` (
 );
 --> statement-breakpoint
 CREATE INDEX `attachments_survey_index` ON `attachments` (`survey_id`,`position`);--> statement-breakpoint
+CREATE TABLE `form_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`base_form` text,
+	`content` text NOT NULL,
+	`unconfirmed_body` text,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `form_versions` (
 	`form_id` text NOT NULL,
 	`version` integer NOT NULL,
