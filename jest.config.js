@@ -52,7 +52,8 @@ function createPhoneProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createNodeProject('node', ['**/*.test.ts', '!**/test/contract/**']),
+    createNodeProject('node', ['**/*.test.ts', '!**/test/{contract,release}/**']),
+    createNodeProject('release', ['<rootDir>/test/release/**/*.test.ts']),
     createNodeProject('contract', ['<rootDir>/test/contract/**/*.test.ts']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
