@@ -41,10 +41,10 @@ export function getErrorCode(error: unknown): AppErrorCode {
   if (error instanceof AppError) {
     return error.code;
   }
-  if (STORAGE_FULL_PATTERN.test(String(error))) {
-    return 'storage_full';
+  if (error instanceof Error && error.cause) {
+    return getErrorCode(error.cause);
   }
-  return error instanceof Error && error.cause ? getErrorCode(error.cause) : 'unknown';
+  return STORAGE_FULL_PATTERN.test(String(error)) ? 'storage_full' : 'unknown';
 }
 
 /** Logs the failure of background work that has no screen to report to. */

@@ -18,3 +18,9 @@ export async function startSurvey(formName = 'Test assessment'): Promise<void> {
   await pressButton('New');
   await pressButton(new RegExp(`^[^,]*${formName}`));
 }
+
+export function listSiteLabels(): string[] {
+  return screen
+    .queryAllByRole('button', { name: /^Menu for / })
+    .map((button) => button.props.accessibilityLabel.replace('Menu for ', ''));
+}
