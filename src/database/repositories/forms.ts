@@ -50,9 +50,15 @@ export async function saveFormVersion(executor: Executor, form: Form): Promise<v
     .onConflictDoNothing();
 }
 
+/** Never lowers a form's version, because a slow pull can arrive after a later save. */
 export async function saveCurrentForms(transaction: Executor, currentForms: Form[]): Promise<void> {
   for (const form of currentForms) {
     await saveFormVersion(transaction, form);
   }
-  await upsertRows(transaction, forms, currentForms);
+  const rows = await transaction.select({ id: forms.id, version: forms.version }).from(forms);
+  const storedVersions = new Map(rows.map(({ id, version }) => [id, version]));
+  const newestForms = currentForms.filter(
+    (form) => form.version >= (storedVersions.get(form.id) ?? 0),
+  );
+  await upsertRows(transaction, forms, newestForms);
 }

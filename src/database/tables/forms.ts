@@ -1,6 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { FormStep } from '../../api/types';
+import type { Form, FormStep } from '../../api/types';
+import type { FormBody, FormContent } from '../../core/forms/formContent';
 import { projects } from './projects';
 
 export const forms = sqliteTable('forms', {
@@ -26,3 +27,14 @@ export const formVersions = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.formId, table.version] })],
 );
+
+/** The form builder's unsaved edits. */
+export const formDrafts = sqliteTable('form_drafts', {
+  id: text().primaryKey(),
+  projectId: text()
+    .notNull()
+    .references(() => projects.id),
+  baseForm: text({ mode: 'json' }).$type<Form>(),
+  content: text({ mode: 'json' }).$type<FormContent>().notNull(),
+  unconfirmedBody: text({ mode: 'json' }).$type<FormBody>(),
+});

@@ -1,0 +1,144 @@
+import { createForm, updateForm } from '../../api/forms';
+import { fetchLayers } from '../../api/layers';
+import type { Form } from '../../api/types';
+import { AppError, getErrorCode } from '../../core/errors';
+import { buildFormBody, type FormBody, type FormContent } from '../../core/forms/formContent';
+import {
+  findSavedForm,
+  type FormDraft,
+  hasUnsavedChanges,
+  rebaseDraft,
+} from '../../core/forms/formDraft';
+import { createUnchangedDraft } from '../../core/forms/formList';
+import { addNameSuffix, copyStep, type IdFactory } from '../../core/forms/stepEditing';
+import { deleteFormDraft, saveFormDraft } from '../../database/repositories/formDrafts';
+import { createFormEditorStore } from '../../stores/formEditorStore';
+import type { ServiceContext } from '../serviceContext';
+import { downloadForms, storeForms } from './formStorage';
+
+/** The draft that is open in the form builder. Each change is autosaved to SQLite. */
+export class FormEditor {
+  readonly store = createFormEditorStore();
+  readonly createId: IdFactory = () => this.context.device.cryptography.createUuid();
+
+  constructor(private readonly context: ServiceContext) {}
+
+  getDraft(): FormDraft {
+    const { draft } = this.store.getState();
+    if (draft === null) {
+      throw new Error('draft is null; call setDraft or openNewForm first');
+    }
+    return draft;
+  }
+
+  setDraft(draft: FormDraft): void {
+    this.store.setState({ draft });
+    void this.autosaveDraft(draft);
+  }
+
+  /** Opens a new form that starts as a copy of `content`. */
+  openNewForm(projectId: string, content: FormContent): void {
+    this.setDraft(this.createNewDraft(projectId, content));
+  }
+
+  updateContent(changes: Partial<FormContent>): void {
+    const draft = this.getDraft();
+    this.setDraft({ ...draft, content: { ...draft.content, ...changes } });
+  }
+
+  /** Resolves a conflict by turning the draft into a new, unpublished form. */
+  detachDraft(): void {
+    const { id, projectId, content } = this.getDraft();
+    const name = addNameSuffix(content.name, 'my version');
+    this.setDraft({
+      ...this.createNewDraft(projectId, { ...content, name, published: false }),
+      id,
+    });
+  }
+
+  /** Resolves a conflict by dropping the draft's edits. */
+  resetDraft(savedForm: Form): void {
+    this.setDraft({ ...createUnchangedDraft(savedForm), id: this.getDraft().id });
+  }
+
+  async discardDraft(draftId: string): Promise<void> {
+    const { database, changes } = this.context;
+    await database.runTransaction((transaction) => deleteFormDraft(transaction, draftId));
+    changes.notifyListeners('forms');
+  }
+
+  /** Sends the draft to the server. The caller must not edit or replace it until this settles. */
+  async submitDraft(): Promise<Form> {
+    const draft = await this.reconcileDraft(this.getDraft());
+    const body = buildFormBody(draft.content);
+    const sentDraft = { ...draft, unconfirmedBody: body };
+    this.store.setState({ draft: sentDraft });
+    await this.autosaveDraft(sentDraft);
+
+    const form = await this.sendForm(draft, body);
+    this.resetDraft(form);
+    await storeForms(this.context, [form]);
+    return form;
+  }
+
+  private createNewDraft(projectId: string, content: FormContent): FormDraft {
+    // findSavedForm relies on no other form having these step ids.
+    const steps = content.steps.map((step) => copyStep(step, this.createId));
+    return {
+      id: this.createId(),
+      projectId,
+      baseForm: null,
+      content: { ...content, steps },
+      unconfirmedBody: null,
+    };
+  }
+
+  /** Rebases `draft` on the server's current version, and unlinks deleted layers. */
+  private async reconcileDraft(draft: FormDraft): Promise<FormDraft> {
+    const [forms, layers] = await Promise.all([
+      downloadForms(this.context, draft.projectId),
+      fetchLayers(this.context.api, draft.projectId),
+    ]);
+    const savedForm = findSavedForm(draft, forms);
+    const rebasedDraft = savedForm ? rebaseDraft(draft, savedForm) : draft;
+    if (rebasedDraft === null) {
+      throw new AppError(
+        'form_version_conflict',
+        `name or steps changed under draftId=${draft.id}`,
+      );
+    }
+    const { content } = rebasedDraft;
+    const layerIds = content.layerIds.filter((layerId) => layers.some(({ id }) => id === layerId));
+    return { ...rebasedDraft, content: { ...content, layerIds } };
+  }
+
+  private async sendForm({ projectId, baseForm }: FormDraft, body: FormBody): Promise<Form> {
+    const { api } = this.context;
+    if (baseForm === null) {
+      return createForm(api, projectId, body);
+    }
+    try {
+      return await updateForm(api, baseForm.id, { ...body, expectedVersion: baseForm.version });
+    } catch (error) {
+      if (getErrorCode(error) === 'form_version_conflict') {
+        // Resolving the conflict needs the other admin's version.
+        await downloadForms(this.context, projectId);
+      }
+      throw error;
+    }
+  }
+
+  /** Records a failure in the store, because the draft can still be edited and submitted. */
+  private async autosaveDraft(draft: FormDraft): Promise<void> {
+    try {
+      await this.context.database.runTransaction((transaction) =>
+        hasUnsavedChanges(draft)
+          ? saveFormDraft(transaction, draft)
+          : deleteFormDraft(transaction, draft.id),
+      );
+      this.store.setState({ autosaveError: null });
+    } catch (autosaveError) {
+      this.store.setState({ autosaveError });
+    }
+  }
+}
