@@ -66,6 +66,7 @@ CREATE TABLE `outbox_items` (
 	`survey_id` text NOT NULL,
 	`attempts` integer DEFAULT 0 NOT NULL,
 	`next_attempt_at` text NOT NULL,
+	`is_received` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
@@ -92,6 +93,14 @@ CREATE TABLE `projects` (
 	`pull_cursor` text
 );
 --> statement-breakpoint
+CREATE TABLE `submissions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`survey_id` text NOT NULL,
+	`delivery_number` integer,
+	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `submissions_survey_index` ON `submissions` (`survey_id`);--> statement-breakpoint
 CREATE TABLE `surveys` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
@@ -119,4 +128,5 @@ CREATE TABLE `surveys` (
 	FOREIGN KEY (`form_id`,`form_version`) REFERENCES `form_versions`(`form_id`,`version`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `surveys_list_index` ON `surveys` (`project_id`,`updated_at`,`status`,`author_id`,`form_id`,`search_text`);
+CREATE INDEX `surveys_list_index` ON `surveys` (`project_id`,`updated_at`,`status`,`author_id`,`form_id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `surveys_sync_state_index` ON `surveys` (`sync_state`);
