@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { getBounds } from '../../core/geometry/bounds';
+import type { Coordinates } from '../../core/geometry/coordinates';
+import type { LocalSurveyStatus } from '../../core/surveys/survey';
+import { getPinColor } from './pinColor';
+import { StillMap } from './StillMap';
+
+interface SiteMapProps {
+  location: Coordinates;
+  status: LocalSurveyStatus;
+  height: number;
+}
+
+/** A still map of one survey's site. */
+export function SiteMap({ location, status, height }: SiteMapProps): ReactElement {
+  const { lat, lon } = location;
+  const pin = { id: 'site', lat, lon, color: getPinColor(status), accessibilityLabel: 'Site pin' };
+  return <StillMap bounds={getBounds([location])} height={height} pins={[pin]} />;
+}

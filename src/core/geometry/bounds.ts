@@ -1,0 +1,13 @@
+import type { BoundingBox, Coordinates } from './coordinates';
+
+/** Returns the smallest box around `positions`, which must not be empty. */
+export function getBounds(positions: Coordinates[]): BoundingBox {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of positions) {
+    west = Math.min(west, lon);
+    south = Math.min(south, lat);
+    east = Math.max(east, lon);
+    north = Math.max(north, lat);
+  }
+  return [west, south, east, north];
+}

@@ -1,0 +1,97 @@
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
+
+import type { Shape } from '../../core/map/shapes';
+import { radius, textVariants } from '../../theme';
+import type { MapPin, ShapeStyle } from '../map';
+
+// An unchanged shape or style must not send its vertices to the native side again.
+const MemoizedCircle = memo(Circle);
+const MemoizedPolygon = memo(Polygon);
+const MemoizedPolyline = memo(Polyline);
+
+/** Shapes are not tappable, so that every tap reaches the map with its position. */
+export function renderShape(shape: Shape, style: ShapeStyle): ReactElement | undefined {
+  const { id, kind, vertices, holes } = shape;
+  switch (kind) {
+    case 'point':
+      return (
+        vertices[0] && (
+          <MemoizedCircle
+            key={id}
+            center={vertices[0]}
+            radius={style.pointRadiusM}
+            fillColor={style.strokeColor}
+            strokeColor={style.pointOutlineColor}
+            strokeWidth={style.outlineWidth}
+            zIndex={style.zIndex}
+          />
+        )
+      );
+    case 'line':
+      return (
+        <MemoizedPolyline
+          key={id}
+          coordinates={vertices}
+          strokeColor={style.strokeColor}
+          strokeWidth={style.lineWidth}
+          zIndex={style.zIndex}
+          tappable={false}
+        />
+      );
+    case 'polygon':
+      return (
+        <MemoizedPolygon
+          key={id}
+          coordinates={vertices}
+          holes={holes}
+          fillColor={style.fillColor}
+          strokeColor={style.strokeColor}
+          strokeWidth={style.outlineWidth}
+          zIndex={style.zIndex}
+          tappable={false}
+        />
+      );
+  }
+}
+
+/** A stock pin, or a disc with a count. */
+export const PinMarker = memo(function PinMarker(pin: MapPin): ReactElement {
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const markerProps = {
+    identifier: pin.id,
+    coordinate: { latitude: pin.lat, longitude: pin.lon },
+    accessibilityLabel: pin.accessibilityLabel,
+  };
+
+  if (pin.badgeText === undefined) {
+    return <Marker {...markerProps} pinColor={pin.color} />;
+  }
+  return (
+    // A tracked custom view is redrawn to a bitmap continuously.
+    <Marker {...markerProps} anchor={{ x: 0.5, y: 0.5 }} tracksViewChanges={!isLaidOut}>
+      <View
+        style={[styles.badge, { backgroundColor: pin.color }]}
+        onLayout={() => setIsLaidOut(true)}
+      >
+        <Text allowFontScaling={false} style={styles.badgeText}>
+          {pin.badgeText}
+        </Text>
+      </View>
+    </Marker>
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'white',
+    borderRadius: radius.pill,
+  },
+  badgeText: { ...textVariants.captionStrong, color: 'white' },
+});

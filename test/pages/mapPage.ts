@@ -1,0 +1,52 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import MapView from 'react-native-maps';
+
+import type { Coordinates } from '../../src/core/geometry/coordinates';
+import { openTab } from './controls';
+
+export const MAP_SIZE = { width: 390, height: 760 };
+
+/** Jest has no layout pass, and a map mounts only after it has a size. */
+export async function layOutMap(): Promise<void> {
+  await fireEventAsync(await screen.findByTestId('map-canvas'), 'layout', {
+    nativeEvent: { layout: MAP_SIZE },
+  });
+}
+
+export async function openMapTab(): Promise<void> {
+  await openTab('Map');
+  await layOutMap();
+}
+
+export function getNativeMap() {
+  return screen.getByTestId('native-map');
+}
+
+export function getVisibleBounds() {
+  const region = screen.UNSAFE_getByType(MapView).instance.getRegion();
+  return {
+    west: region.longitude - region.longitudeDelta / 2,
+    south: region.latitude - region.latitudeDelta / 2,
+    east: region.longitude + region.longitudeDelta / 2,
+    north: region.latitude + region.latitudeDelta / 2,
+  };
+}
+
+export async function dragMapTo({ lat, lon }: Coordinates, zoom = 17): Promise<void> {
+  const { instance } = screen.UNSAFE_getByType(MapView);
+  await act(async () =>
+    instance.animateCamera({ center: { latitude: lat, longitude: lon }, zoom }),
+  );
+}
+
+export async function pressMap({ lat, lon }: Coordinates): Promise<void> {
+  await fireEventAsync.press(getNativeMap(), {
+    nativeEvent: { coordinate: { latitude: lat, longitude: lon } },
+  });
+}
+
+export async function pressPin(label: string): Promise<void> {
+  const pins = await screen.findAllByTestId('Marker');
+  const { identifier } = pins.find((pin) => pin.props.accessibilityLabel === label).props;
+  await fireEventAsync(getNativeMap(), 'markerPress', { nativeEvent: { id: identifier } });
+}
