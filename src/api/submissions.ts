@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ApiClient } from './client';
 import { assertResponseShape } from './responses';
-import type { Survey, SurveyPage, SurveySubmission } from './types';
+import type { HistoryEntry, Survey, SurveyPage, SurveySubmission } from './types';
 
 const PULL_PAGE_SIZE = 200;
 
@@ -29,4 +29,9 @@ export function fetchChangedSurveys(
 ): Promise<SurveyPage> {
   const query = { scope: 'project', projectId, cursor, limit: PULL_PAGE_SIZE };
   return api.requestJson('GET', '/surveys', { query });
+}
+
+/** Returns every submission of the survey, oldest first. */
+export function fetchSurveyHistory(api: ApiClient, surveyId: string): Promise<HistoryEntry[]> {
+  return api.requestJson('GET', `/surveys/${surveyId}/history`);
 }

@@ -53,7 +53,12 @@ export class ProjectService {
   }
 
   updateProject(projectId: string, values: ProjectUpdate): Promise<Project> {
-    return this.activateProject(() => updateProject(this.context.api, projectId, values));
+    return this.membershipMutex.runExclusive(async () => {
+      const project = await updateProject(this.context.api, projectId, values);
+      await saveMemberships(this.context.database.executor, [project]);
+      await this.loadProjects();
+      return project;
+    });
   }
 
   /** Stores and returns the current memberships. A lost one keeps only the user's own surveys. */

@@ -17,10 +17,13 @@ export function getRetryDelayMs(attemptCount: number): number {
   return Math.min(BASE_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
 }
 
-export function isAttemptDue(nextAttemptAt: string, now: Date): boolean {
-  const remainingMs = Date.parse(nextAttemptAt) - now.getTime();
-  // A wait longer than the maximum delay means that the clock was set back.
-  return remainingMs <= 0 || remainingMs > MAX_RETRY_DELAY_MS;
+export function isAttemptDue(
+  item: { attempts: number; nextAttemptAt: string },
+  now: Date,
+): boolean {
+  const remainingMs = Date.parse(item.nextAttemptAt) - now.getTime();
+  const wasClockSetBack = remainingMs > getRetryDelayMs(item.attempts);
+  return item.attempts === 0 || remainingMs <= 0 || wasClockSetBack;
 }
 
 export function classifyFailure(error: unknown, isOnline: boolean): FailureKind {

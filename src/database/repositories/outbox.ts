@@ -1,36 +1,81 @@
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, inArray, ne, sql } from 'drizzle-orm';
 
-import type { LocalSurvey } from '../../core/surveys/survey';
+import type { LocalAttachment, LocalSurvey } from '../../core/surveys/survey';
 import type { Executor } from '../database';
 import { attachments } from '../tables/attachments';
 import { outboxItems } from '../tables/outbox';
+import { projects } from '../tables/projects';
 import { surveys } from '../tables/surveys';
 
 export type OutboxItem = typeof outboxItems.$inferSelect;
 
-export type QueuedSurvey = Pick<
+interface AttachmentItem extends Pick<OutboxItem, 'attempts' | 'nextAttemptAt'> {
+  attachment: LocalAttachment;
+}
+
+export interface QueuedSurvey extends Pick<
   LocalSurvey,
   'id' | 'projectId' | 'siteLabel' | 'syncState' | 'syncError'
->;
+> {
+  projectName: string;
+  /** The server holds the answers. */
+  isReceived: boolean;
+  /** The earliest next attempt of the items that have failed, or null if none has. */
+  retryAt: string | null;
+  unsentAttachmentCount: number;
+  unsentPhotoCount: number;
+}
 
-/** Returns the items of the surveys that are not in error, oldest first. */
-export async function listPendingItems(executor: Executor): Promise<OutboxItem[]> {
+/** Returns the items after `afterItemId` of the surveys that are not in error, oldest first. */
+export async function listPendingItems(executor: Executor, afterItemId = 0): Promise<OutboxItem[]> {
   return executor
     .select(getTableColumns(outboxItems))
     .from(outboxItems)
     .innerJoin(surveys, eq(surveys.id, outboxItems.surveyId))
-    .where(eq(surveys.syncState, 'pending'))
+    .where(and(gt(outboxItems.id, afterItemId), eq(surveys.syncState, 'pending')))
     .orderBy(outboxItems.id);
+}
+
+/** Returns the survey's queued attachments in display order. */
+export async function listAttachmentItems(
+  executor: Executor,
+  surveyId: string,
+): Promise<AttachmentItem[]> {
+  const { attempts, nextAttemptAt } = getTableColumns(outboxItems);
+  return executor
+    .select({ attempts, nextAttemptAt, attachment: attachments })
+    .from(outboxItems)
+    .innerJoin(attachments, eq(attachments.id, outboxItems.refId))
+    .where(eq(outboxItems.surveyId, surveyId))
+    .orderBy(attachments.position);
 }
 
 /** Returns the surveys of every project that are pending or in error, oldest first. */
 export async function listQueuedSurveys(executor: Executor): Promise<QueuedSurvey[]> {
-  const { id, projectId, siteLabel, syncState, syncError } = getTableColumns(surveys);
   return executor
-    .select({ id, projectId, siteLabel, syncState, syncError })
+    .select({
+      id: surveys.id,
+      projectId: surveys.projectId,
+      siteLabel: surveys.siteLabel,
+      syncState: surveys.syncState,
+      syncError: surveys.syncError,
+      projectName: projects.name,
+      isReceived: outboxItems.isReceived,
+      retryAt: sql<string | null>`(
+        SELECT min(item.next_attempt_at) FROM ${outboxItems} AS item
+        WHERE item.survey_id = ${surveys.id} AND item.attempts > 0)`,
+      unsentAttachmentCount: count(attachments.id),
+      unsentPhotoCount: sql<number>`count(*) FILTER (WHERE ${attachments.kind} = 'photo')`,
+    })
     .from(outboxItems)
     .innerJoin(surveys, eq(surveys.id, outboxItems.surveyId))
+    .innerJoin(projects, eq(projects.id, surveys.projectId))
+    .leftJoin(
+      attachments,
+      and(eq(attachments.surveyId, surveys.id), ne(attachments.uploadState, 'done')),
+    )
     .where(eq(outboxItems.type, 'survey'))
+    .groupBy(outboxItems.id)
     .orderBy(outboxItems.id);
 }
 
@@ -66,7 +111,7 @@ export async function enqueueSurvey(
 export async function updateOutboxItem(
   executor: Executor,
   refId: string,
-  values: Pick<OutboxItem, 'attempts' | 'nextAttemptAt'>,
+  values: Partial<Pick<OutboxItem, 'attempts' | 'nextAttemptAt' | 'isReceived'>>,
 ): Promise<void> {
   await executor.update(outboxItems).set(values).where(eq(outboxItems.refId, refId));
 }
@@ -77,11 +122,16 @@ export async function rescheduleAllItems(executor: Executor, nextAttemptAt: stri
 
 /** Clears the `uploading` state that a terminated process left behind. */
 export async function resetInterruptedUploads(executor: Executor): Promise<void> {
-  const queuedIds = executor.select({ id: outboxItems.refId }).from(outboxItems);
+  const unsyncedIds = executor
+    .select({ id: surveys.id })
+    .from(surveys)
+    .where(inArray(surveys.syncState, ['local', 'pending', 'error']));
   await executor
     .update(attachments)
     .set({ uploadState: 'pending' })
-    .where(and(inArray(attachments.id, queuedIds), eq(attachments.uploadState, 'uploading')));
+    .where(
+      and(inArray(attachments.surveyId, unsyncedIds), eq(attachments.uploadState, 'uploading')),
+    );
 }
 
 export async function dequeueAttachment(executor: Executor, attachmentId: string): Promise<void> {

@@ -15,6 +15,8 @@ export const outboxItems = sqliteTable(
       .references(() => surveys.id),
     attempts: integer().notNull().default(0),
     nextAttemptAt: text().notNull(),
+    /** Set on a survey's item once the server holds its answers. */
+    isReceived: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('outbox_items_survey_index').on(table.surveyId)],
 );

@@ -50,5 +50,6 @@ export const surveys = sqliteTable(
       table.formId,
       table.searchText,
     ),
+    index('surveys_sync_state_index').on(table.syncState),
   ],
 );

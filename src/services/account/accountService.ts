@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { createSession, registerUser, revokeSession } from '../../api/accounts';
 import { ApiClient } from '../../api/client';
 import type { AuthSession, Credentials, Registration, User } from '../../api/types';
@@ -16,6 +18,8 @@ export class AccountService {
   private readonly storage: SessionStorage;
   /** Retained after a session ends, so that work in progress, such as an autosave, completes. */
   private readonly servicesByUserId = new Map<string, UserServices>();
+  /** Two sets of services over one database would interleave their transactions. */
+  private readonly activationMutex = new Mutex();
   private activeSession: AuthSession | null = null;
 
   constructor(
@@ -31,7 +35,7 @@ export class AccountService {
       const user = await this.storage.loadLastUser();
       const token = user && (await this.storage.loadToken(user));
       if (user && token) {
-        await this.activateSession({ user, token });
+        await this.activationMutex.runExclusive(() => this.activateSession({ user, token }));
       } else {
         this.publishSession({ status: 'signed_out', lastEmail: user?.email ?? null });
       }

@@ -1,4 +1,5 @@
 import type { AuthSession, User } from '../../api/types';
+import { logError } from '../../core/errors';
 import type { DeviceAdapters } from '../../platform/adapters';
 
 const LAST_USER_KEY = 'lastUser';
@@ -21,8 +22,14 @@ export class SessionStorage {
     return json === null ? null : (JSON.parse(json) as User);
   }
 
-  loadToken(user: User): Promise<string | null> {
-    return this.device.secureStorage.getItem(getTokenKey(user));
+  /** A token that the keystore cannot decrypt counts as absent, so that signing in replaces it. */
+  async loadToken(user: User): Promise<string | null> {
+    try {
+      return await this.device.secureStorage.getItem(getTokenKey(user));
+    } catch (error) {
+      logError(error);
+      return null;
+    }
   }
 
   async saveSession({ user, token }: AuthSession): Promise<void> {

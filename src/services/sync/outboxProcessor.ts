@@ -1,69 +1,63 @@
-import { Semaphore } from 'async-mutex';
 import { groupBy, partition } from 'es-toolkit/array';
 
 import { isAttemptDue } from '../../core/sync/retryPolicy';
-import { listAttachments } from '../../database/repositories/attachments';
 import { listPendingItems, type OutboxItem } from '../../database/repositories/outbox';
 import { getSurvey } from '../../database/repositories/surveys';
 import type { SyncStore } from '../../stores/syncStore';
 import type { ServiceContext } from '../serviceContext';
+import { mapWithConcurrency, MAX_PARALLEL_REQUESTS } from './concurrency';
 import { SubmissionUpload } from './submissionUpload';
 
-const MAX_PARALLEL_REQUESTS = 2;
-
-/** Runs every task, two at a time. It throws only after all have ended, so runs never overlap. */
-async function runTasks(tasks: (() => Promise<void>)[]): Promise<void> {
-  const semaphore = new Semaphore(MAX_PARALLEL_REQUESTS);
-  const results = tasks.map((task) => semaphore.runExclusive(task));
-  await Promise.allSettled(results);
-  await Promise.all(results);
-}
-
 /** A survey is due when its own item is due, unless all of its attachments are backing off. */
-function isSurveyDue(items: OutboxItem[], waitingRefIds: Set<string>): boolean {
-  const isDue = (item: OutboxItem): boolean => !waitingRefIds.has(item.refId);
-  const [surveyItems, attachmentItems] = partition(items, (item) => item.type === 'survey');
-  return surveyItems.every(isDue) && (attachmentItems.length === 0 || attachmentItems.some(isDue));
-}
-
-async function loadUpload(
-  context: ServiceContext,
-  syncStore: SyncStore,
-  surveyId: string,
-): Promise<SubmissionUpload> {
-  const { executor } = context.database;
-  const survey = await getSurvey(executor, surveyId);
-  return new SubmissionUpload(
-    context,
-    syncStore,
-    survey,
-    await listAttachments(executor, surveyId),
+function isSurveyDue(surveyItem: OutboxItem, attachmentItems: OutboxItem[], now: Date): boolean {
+  return (
+    isAttemptDue(surveyItem, now) &&
+    (attachmentItems.length === 0 || attachmentItems.some((item) => isAttemptDue(item, now)))
   );
 }
 
-/** Sends the due items of every project. */
-export async function processOutbox(context: ServiceContext, syncStore: SyncStore): Promise<void> {
-  syncStore.setState({ phase: 'sending_answers' });
-  const items = await listPendingItems(context.database.executor);
-  const now = context.device.clock.getCurrentTime();
-  const waitingRefIds = new Set(
-    items.filter((item) => !isAttemptDue(item.nextAttemptAt, now)).map((item) => item.refId),
-  );
-  const uploads = await Promise.all(
-    Object.entries(groupBy(items, (item) => item.surveyId))
-      .filter(([, surveyItems]) => isSurveyDue(surveyItems, waitingRefIds))
-      .map(([surveyId]) => loadUpload(context, syncStore, surveyId)),
-  );
+/** Sends the outbox of every project during one sync run, trying each item at most once. */
+export class OutboxProcessor {
+  private lastSeenItemId = 0;
 
-  // All answers go first, so that they get through on a link that is too weak for photos.
-  await runTasks(uploads.map((upload) => () => upload.sendAnswers()));
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly syncStore: SyncStore,
+  ) {}
 
-  syncStore.setState({ phase: 'uploading' });
-  await runTasks(
-    uploads.flatMap((upload) =>
-      upload.missingAttachments
-        .filter((attachment) => !waitingRefIds.has(attachment.id))
-        .map((attachment) => () => upload.sendAttachment(attachment)),
-    ),
-  );
+  /** Answers go before photos, so that they get through on a link that is too weak for photos. */
+  async sendNewItems(): Promise<void> {
+    const uploads = await this.sendNewAnswers();
+    for (let upload = uploads.shift(); upload; upload = uploads.shift()) {
+      await upload.sendAttachments();
+      uploads.push(...(await this.sendNewAnswers()));
+    }
+  }
+
+  /** Returns the uploads that have attachments left to send. */
+  private async sendNewAnswers(): Promise<SubmissionUpload[]> {
+    const { context, syncStore } = this;
+    const surveyIds = await this.takeDueSurveyIds();
+    const uploads = await mapWithConcurrency(surveyIds, MAX_PARALLEL_REQUESTS, async (surveyId) => {
+      const survey = await getSurvey(context.database.executor, surveyId);
+      const upload = new SubmissionUpload(context, syncStore, survey);
+      await upload.sendAnswers();
+      return upload;
+    });
+    return uploads.filter((upload) => upload.hasMissingAttachments);
+  }
+
+  /** Returns the due surveys that were queued since the previous call. */
+  private async takeDueSurveyIds(): Promise<string[]> {
+    const { database, device } = this.context;
+    const items = await listPendingItems(database.executor, this.lastSeenItemId);
+    this.lastSeenItemId = items.at(-1)?.id ?? this.lastSeenItemId;
+
+    const [surveyItems, attachmentItems] = partition(items, (item) => item.type === 'survey');
+    const attachmentItemsBySurveyId = groupBy(attachmentItems, (item) => item.surveyId);
+    const now = device.clock.getCurrentTime();
+    return surveyItems
+      .filter((item) => isSurveyDue(item, attachmentItemsBySurveyId[item.surveyId] ?? [], now))
+      .map((item) => item.surveyId);
+  }
 }

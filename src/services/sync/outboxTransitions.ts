@@ -1,6 +1,9 @@
 // The state changes of a queued survey. Each function runs inside its caller's transaction.
+import { compact } from 'es-toolkit/array';
+
 import type { Survey } from '../../api/types';
 import type { AppErrorCode } from '../../core/errors';
+import type { LocalSurvey } from '../../core/surveys/survey';
 import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from '../../core/sync/retryPolicy';
 import type { Executor } from '../../database/database';
 import { listAttachments, updateAttachment } from '../../database/repositories/attachments';
@@ -11,6 +14,7 @@ import {
   findOutboxItem,
   updateOutboxItem,
 } from '../../database/repositories/outbox';
+import { saveCurrentSubmission, saveDeliveries } from '../../database/repositories/submissions';
 import { updateSurveyState } from '../../database/repositories/surveys';
 
 interface Failure {
@@ -31,7 +35,13 @@ export async function queueSubmission(
     .map((attachment) => attachment.id);
   await dequeueSurveys(transaction, [surveyId]);
   await enqueueSurvey(transaction, surveyId, attachmentIds, queuedAt);
-  await updateSurveyState(transaction, surveyId, { syncState: 'pending', syncError: null });
+  await saveCurrentSubmission(transaction, surveyId);
+  await updateSurveyState(transaction, surveyId, {
+    status: 'submitted',
+    rejection: null,
+    syncState: 'pending',
+    syncError: null,
+  });
 }
 
 export async function recordStoredAttachment(
@@ -44,7 +54,7 @@ export async function recordStoredAttachment(
 }
 
 /** Makes the queued attachments equal to those that the server lacks. */
-export async function recordMissingAttachments(
+export async function recordReceivedAnswers(
   transaction: Executor,
   remoteSurvey: Survey,
   queuedAt: string,
@@ -55,11 +65,16 @@ export async function recordMissingAttachments(
     }
   }
   await enqueueSurvey(transaction, remoteSurvey.id, remoteSurvey.missingAttachmentIds, queuedAt);
+  await updateOutboxItem(transaction, remoteSurvey.id, { isReceived: true });
 }
 
-export async function recordSyncedSurvey(transaction: Executor, surveyId: string): Promise<void> {
-  await dequeueSurveys(transaction, [surveyId]);
-  await updateSurveyState(transaction, surveyId, {
+export async function recordSyncedSurvey(
+  transaction: Executor,
+  survey: LocalSurvey,
+): Promise<void> {
+  await dequeueSurveys(transaction, [survey.id]);
+  await saveDeliveries(transaction, compact([survey.submissionId]));
+  await updateSurveyState(transaction, survey.id, {
     status: 'synced',
     syncState: 'uploaded',
     syncError: null,

@@ -1,107 +1,111 @@
-import { omit } from 'es-toolkit/object';
-
 import { uploadAttachment } from '../../api/attachments';
 import { putSurvey } from '../../api/submissions';
 import type { AttachmentReceipt } from '../../api/types';
 import { AppError, getErrorCode } from '../../core/errors';
-import type { LocalAttachment, LocalSurvey } from '../../core/surveys/survey';
-import { classifyFailure } from '../../core/sync/retryPolicy';
+import type { LocalAttachment, LocalSurvey, UploadState } from '../../core/surveys/survey';
+import { classifyFailure, isAttemptDue } from '../../core/sync/retryPolicy';
 import type { Executor } from '../../database/database';
-import { updateAttachment } from '../../database/repositories/attachments';
+import { listAttachments, updateAttachment } from '../../database/repositories/attachments';
+import { listAttachmentItems } from '../../database/repositories/outbox';
 import { getSurvey } from '../../database/repositories/surveys';
-import type { SyncStore } from '../../stores/syncStore';
+import {
+  reportQueuedAttachments,
+  reportUploadFailure,
+  reportUploadFraction,
+  reportUploadSuccess,
+  type SyncStore,
+} from '../../stores/syncStore';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
 import {
   recordFailure,
-  recordMissingAttachments,
+  recordReceivedAnswers,
   recordStoredAttachment,
   recordSyncedSurvey,
 } from './outboxTransitions';
-import { storeRemoteSurveys } from './remoteSurveys';
+import { mapWithConcurrency, MAX_PARALLEL_REQUESTS } from './concurrency';
+import { applyRemoteSurveys } from './remoteSurveys';
 import { buildSubmissionBody } from './submissionBody';
 
 /** The requests that deliver one submission in one sync run. Failures go to the outbox. */
 export class SubmissionUpload {
-  /** The attachments that the server lacks, known once `sendAnswers` has succeeded. */
-  missingAttachments: LocalAttachment[] = [];
+  /** The server has the answers and lacks at least one attachment. */
+  hasMissingAttachments = false;
 
-  /** Receipts of parallel uploads arrive in any order, so the last need not be the one to say so. */
-  private isReportedSynced = false;
+  /** The server's current submission is another one, such as from the author's other phone. */
+  private isSuperseded = false;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly syncStore: SyncStore,
     private readonly survey: LocalSurvey,
-    private readonly attachments: LocalAttachment[],
   ) {}
 
   async sendAnswers(): Promise<void> {
-    const surveyId = this.survey.id;
-    try {
-      await this.putSubmission();
-      this.syncStore.setState((state) => ({
-        receivedSurveyIds: [...state.receivedSurveyIds, surveyId],
-      }));
-    } catch (error) {
-      await this.handleFailure(surveyId, error);
+    const { id } = this.survey;
+    await this.attemptItem(id, () => this.putSubmission());
+    if (this.hasMissingAttachments) {
+      const attachments = await listAttachments(this.context.database.executor, id);
+      reportQueuedAttachments(this.syncStore, attachments);
     }
   }
 
-  async sendAttachment(attachment: LocalAttachment): Promise<void> {
-    const { id } = attachment;
-    try {
-      await this.commitIfCurrent((transaction) =>
-        updateAttachment(transaction, id, { uploadState: 'uploading' }),
-      );
-      const receipt = await this.transferFile(attachment);
-      await this.commitIfCurrent((transaction) =>
-        recordStoredAttachment(transaction, id, receipt.remoteUrl),
-      );
-      this.isReportedSynced ||= receipt.surveyStatus === 'synced';
-    } catch (error) {
-      await updateAttachment(this.context.database.executor, id, { uploadState: 'pending' });
-      await this.handleFailure(id, error);
-      return;
-    } finally {
-      this.syncStore.setState((state) => ({ uploadFractions: omit(state.uploadFractions, [id]) }));
-    }
+  async sendAttachments(): Promise<void> {
+    const { database, device } = this.context;
+    this.syncStore.setState({ phase: 'uploading', uploadingSurveyId: this.survey.id });
+    const items = await listAttachmentItems(database.executor, this.survey.id);
+    const dueItems = items.filter((item) => isAttemptDue(item, device.clock.getCurrentTime()));
+    // Bytes in the socket's buffer report no progress, so on a slow link an upload can time out
+    // while they drain. A retry therefore gets the whole link.
+    const concurrency = dueItems.some((item) => item.attempts > 0) ? 1 : MAX_PARALLEL_REQUESTS;
 
-    this.missingAttachments = this.missingAttachments.filter((missing) => missing.id !== id);
-    if (this.missingAttachments.length === 0) {
-      await this.confirmDelivery();
-    }
-  }
-
-  /** Runs after the last upload. It repeats the PUT if no receipt reported the survey as synced. */
-  private async confirmDelivery(): Promise<void> {
-    const surveyId = this.survey.id;
-    try {
-      if (this.isReportedSynced) {
-        await this.commitIfCurrent((transaction) => recordSyncedSurvey(transaction, surveyId));
-        return;
-      }
-      await this.putSubmission();
-      if (this.missingAttachments.length > 0) {
-        throw new AppError('internal_error', `surveyId=${surveyId} lacks uploaded attachments`);
-      }
-    } catch (error) {
-      await this.handleFailure(surveyId, error);
+    const results = await mapWithConcurrency(dueItems, concurrency, ({ attachment }) =>
+      this.attemptItem(attachment.id, () => this.sendAttachment(attachment)),
+    );
+    const receipts = results.filter((result) => result !== null);
+    if (receipts.length === items.length) {
+      await this.attemptItem(this.survey.id, () => this.confirmDelivery(receipts));
     }
   }
 
   private async putSubmission(): Promise<void> {
-    const body = buildSubmissionBody(this.survey, this.attachments);
-    const remoteSurvey = await putSurvey(this.context.api, this.survey.id, body);
-    // A different id means that the author has since resubmitted the survey from another phone.
-    const isSuperseded = remoteSurvey.submissionId !== body.submissionId;
-    const missingIds = isSuperseded ? [] : remoteSurvey.missingAttachmentIds;
+    const { context, survey } = this;
+    const attachments = await listAttachments(context.database.executor, survey.id);
+    const body = buildSubmissionBody(survey, attachments);
+    const remoteSurvey = await putSurvey(context.api, survey.id, body);
 
-    await this.commitIfCurrent((transaction) =>
-      missingIds.length === 0
-        ? storeRemoteSurveys(transaction, [remoteSurvey])
-        : recordMissingAttachments(transaction, remoteSurvey, getCurrentTimestamp(this.context)),
-    );
-    this.missingAttachments = this.attachments.filter(({ id }) => missingIds.includes(id));
+    this.isSuperseded = remoteSurvey.submissionId !== body.submissionId;
+    // A superseded submission stays in the survey's history, which needs its files too.
+    const hasMissingAttachments = this.isSuperseded
+      ? attachments.some((attachment) => attachment.uploadState !== 'done')
+      : remoteSurvey.missingAttachmentIds.length > 0;
+
+    await this.commitIfCurrent(async (transaction) => {
+      if (!hasMissingAttachments) {
+        await applyRemoteSurveys(context, transaction, [remoteSurvey]);
+      } else if (!this.isSuperseded) {
+        await recordReceivedAnswers(transaction, remoteSurvey, getCurrentTimestamp(context));
+      }
+    });
+    this.hasMissingAttachments = hasMissingAttachments;
+  }
+
+  private async sendAttachment(attachment: LocalAttachment): Promise<AttachmentReceipt> {
+    const { database, changes } = this.context;
+    await this.setUploadState(attachment, 'uploading');
+    try {
+      const receipt = await this.transferFile(attachment);
+      // The server keeps the file even if the author has reopened the survey in the meantime.
+      await database.runTransaction((transaction) =>
+        recordStoredAttachment(transaction, attachment.id, receipt.remoteUrl),
+      );
+      reportUploadSuccess(this.syncStore, attachment);
+      changes.notifyListeners('attachments', 'outbox');
+      return receipt;
+    } catch (error) {
+      reportUploadFailure(this.syncStore, attachment);
+      await this.setUploadState(attachment, 'pending');
+      throw error;
+    }
   }
 
   private async transferFile(attachment: LocalAttachment): Promise<AttachmentReceipt> {
@@ -114,17 +118,43 @@ export class SubmissionUpload {
     return uploadAttachment(this.context.api, attachment, {
       fileUri,
       onProgress: (sentBytes, totalBytes) =>
-        this.syncStore.setState((state) => ({
-          uploadFractions: { ...state.uploadFractions, [id]: sentBytes / totalBytes },
-        })),
+        reportUploadFraction(this.syncStore, attachment, sentBytes / totalBytes),
     });
   }
 
+  /** Repeats the PUT unless one of `receipts` reports this submission as synced. */
+  private async confirmDelivery(receipts: AttachmentReceipt[]): Promise<void> {
+    const { survey } = this;
+    if (!this.isSuperseded && receipts.some((receipt) => receipt.surveyStatus === 'synced')) {
+      await this.commitIfCurrent((transaction) => recordSyncedSurvey(transaction, survey));
+      return;
+    }
+    await this.putSubmission();
+    if (this.hasMissingAttachments) {
+      throw new AppError('internal_error', `surveyId=${survey.id} lacks uploaded attachments`);
+    }
+  }
+
+  /** Runs one attempt of the outbox item `refId`. Returns null if it fails or is obsolete. */
+  private async attemptItem<Result>(
+    refId: string,
+    sendRequest: () => Promise<Result>,
+  ): Promise<Result | null> {
+    if (!(await this.isCurrentSubmission(this.context.database.executor))) {
+      return null;
+    }
+    try {
+      return await sendRequest();
+    } catch (error) {
+      await this.handleFailure(refId, error);
+      return null;
+    }
+  }
+
   private async handleFailure(refId: string, error: unknown): Promise<void> {
-    const { connectivityStore, device, changes } = this.context;
+    const { connectivityStore, device } = this.context;
     const kind = classifyFailure(error, connectivityStore.getState().networkStatus === 'online');
     if (kind === 'deferred') {
-      changes.notifyListeners('attachments');
       return;
     }
     await this.commitIfCurrent((transaction) =>
@@ -137,16 +167,25 @@ export class SubmissionUpload {
     );
   }
 
-  /** Skips `operation` if the author reopened the survey while a request was in flight. */
+  private async setUploadState({ id }: LocalAttachment, uploadState: UploadState): Promise<void> {
+    await updateAttachment(this.context.database.executor, id, { uploadState });
+    this.context.changes.notifyListeners('attachments');
+  }
+
   private async commitIfCurrent(
     operation: (transaction: Executor) => Promise<void>,
   ): Promise<void> {
     await this.context.database.runTransaction(async (transaction) => {
-      const { status, submissionId } = await getSurvey(transaction, this.survey.id);
-      if (status === 'submitted' && submissionId === this.survey.submissionId) {
+      if (await this.isCurrentSubmission(transaction)) {
         await operation(transaction);
       }
     });
     this.context.changes.notifyListeners('surveys', 'attachments', 'outbox');
+  }
+
+  /** False once the author has reopened the survey, which can happen while a request is in flight. */
+  private async isCurrentSubmission(executor: Executor): Promise<boolean> {
+    const { status, submissionId } = await getSurvey(executor, this.survey.id);
+    return status === 'submitted' && submissionId === this.survey.submissionId;
   }
 }

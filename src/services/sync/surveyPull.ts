@@ -7,7 +7,7 @@ import { listFormVersionNames, saveFormVersion } from '../../database/repositori
 import { getPullCursor, updateProjectState } from '../../database/repositories/projects';
 import { listSyncStates } from '../../database/repositories/surveys';
 import type { ServiceContext } from '../serviceContext';
-import { storeRemoteSurveys } from './remoteSurveys';
+import { applyRemoteSurveys } from './remoteSurveys';
 
 async function pullMissingFormVersions(
   { api, database }: ServiceContext,
@@ -25,6 +25,7 @@ async function pullMissingFormVersions(
 }
 
 async function storePage(
+  context: ServiceContext,
   transaction: Executor,
   projectId: string,
   page: SurveyPage,
@@ -34,7 +35,8 @@ async function storePage(
     page.items.map((survey) => survey.id),
   );
   const localCopiesById = new Map(localCopies.map((copy) => [copy.id, copy]));
-  await storeRemoteSurveys(
+  await applyRemoteSurveys(
+    context,
     transaction,
     page.items.filter((survey) => canReplaceLocalCopy(localCopiesById.get(survey.id), survey)),
   );
@@ -50,7 +52,9 @@ export async function pullSurveys(context: ServiceContext, projectId: string): P
     const page = await fetchChangedSurveys(api, projectId, cursor);
     if (page.nextCursor !== cursor) {
       await pullMissingFormVersions(context, page.items);
-      await database.runTransaction((transaction) => storePage(transaction, projectId, page));
+      await database.runTransaction((transaction) =>
+        storePage(context, transaction, projectId, page),
+      );
       changes.notifyListeners('surveys', 'attachments', 'outbox');
     }
     hasMore = page.hasMore;

@@ -65,7 +65,7 @@ export class SyncScheduler {
     const hasRegainedLink = previousStatus === 'disconnected' && status !== 'disconnected';
     const hasRegainedApi = previousStatus === 'unreachable' && status === 'online';
     if (hasRegainedLink || hasRegainedApi) {
-      this.syncService.runSyncWithoutBackoff().catch(logError);
+      void this.syncService.runSyncWithoutBackoff();
     }
   }
 

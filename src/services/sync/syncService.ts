@@ -10,13 +10,15 @@ import {
   resetInterruptedUploads,
 } from '../../database/repositories/outbox';
 import { getPreference, setPreference } from '../../database/repositories/preferences';
-import { createSyncStore } from '../../stores/syncStore';
+import { createSyncStore, reportRunEnd } from '../../stores/syncStore';
 import type { FormService } from '../forms/formService';
 import type { LayerService } from '../layers/layerService';
 import type { ProjectService } from '../projectService';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
-import { processOutbox } from './outboxProcessor';
+import { OutboxProcessor } from './outboxProcessor';
 import { queueSubmission } from './outboxTransitions';
+import { mapWithConcurrency } from './concurrency';
+import { checkForServerRestore } from './restoreCheck';
 import { pullSurveys } from './surveyPull';
 
 const LAST_SYNC_KEY = 'lastSyncedAt';
@@ -33,6 +35,7 @@ export class SyncService {
 
   private readonly runMutex = new Mutex();
   private waitingRun: Promise<void> | null = null;
+  private shouldSkipBackoff = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -48,10 +51,10 @@ export class SyncService {
     return this.waitingRun;
   }
 
-  /** Runs a sync without waiting for the backoff of pending items. */
-  async runSyncWithoutBackoff(): Promise<void> {
-    await rescheduleAllItems(this.context.database.executor, getCurrentTimestamp(this.context));
-    await this.runSync();
+  /** Ignores the backoff of pending items, including those that the current run has yet to fail. */
+  runSyncWithoutBackoff(): Promise<void> {
+    this.shouldSkipBackoff = true;
+    return this.runSync();
   }
 
   async retrySurvey(surveyId: string): Promise<void> {
@@ -77,46 +80,62 @@ export class SyncService {
   }
 
   private async executeRun(): Promise<void> {
-    const { connectivityStore, database, changes } = this.context;
+    const { database, changes } = this.context;
     try {
-      await resetInterruptedUploads(database.executor);
-      if (connectivityStore.getState().networkStatus === 'disconnected') {
-        throw new AppError('no_connection', 'networkStatus=disconnected');
-      }
-      await processOutbox(this.context, this.store);
-      await this.pullProjects();
+      await this.prepareOutbox();
+      await this.exchangeChanges();
       await setPreference(database.executor, LAST_SYNC_KEY, getCurrentTimestamp(this.context));
-      this.store.setState({ lastErrorCode: null });
+      reportRunEnd(this.store, null);
     } catch (error) {
-      this.store.setState({ lastErrorCode: getErrorCode(error) });
+      reportRunEnd(this.store, getErrorCode(error));
     }
-    this.store.setState({ phase: 'idle', receivedSurveyIds: [] });
     changes.notifyListeners('outbox');
   }
 
-  private async pullProjects(): Promise<void> {
-    const { projectService, formService, layerService } = this.pullServices;
-    this.store.setState({ phase: 'pulling' });
-    const projectIds = (await projectService.pullMemberships()).map((project) => project.id);
-
-    const readmittedCount = await this.requeueFailedSurveys(
-      (survey) =>
-        survey.syncError === 'membership_removed' && projectIds.includes(survey.projectId),
-    );
-    for (const projectId of projectIds) {
-      await formService.pullForms(projectId);
-      await layerService.pullLayers(projectId);
-      await pullSurveys(this.context, projectId);
-    }
-    if (readmittedCount > 0) {
-      await processOutbox(this.context, this.store);
+  private async prepareOutbox(): Promise<void> {
+    const { executor } = this.context.database;
+    await resetInterruptedUploads(executor);
+    if (this.shouldSkipBackoff) {
+      this.shouldSkipBackoff = false;
+      await rescheduleAllItems(executor, getCurrentTimestamp(this.context));
     }
   }
 
-  /** Returns the number of surveys requeued. */
+  private async exchangeChanges(): Promise<void> {
+    if (this.context.connectivityStore.getState().networkStatus === 'disconnected') {
+      throw new AppError('no_connection', 'networkStatus=disconnected');
+    }
+    const outboxProcessor = new OutboxProcessor(this.context, this.store);
+    this.store.setState({ phase: 'sending_answers' });
+    await outboxProcessor.sendNewItems();
+    try {
+      this.store.setState({ phase: 'pulling', uploadingSurveyId: null });
+      await this.pullProjects();
+    } finally {
+      // A pull can queue surveys, as after readmission to a project.
+      await outboxProcessor.sendNewItems();
+    }
+  }
+
+  /** A project that fails does not stop the others. The first failure is thrown at the end. */
+  private async pullProjects(): Promise<void> {
+    const { projectService, formService, layerService } = this.pullServices;
+    const projectIds = (await projectService.pullMemberships()).map((project) => project.id);
+    await this.requeueFailedSurveys(
+      (survey) =>
+        survey.syncError === 'membership_removed' && projectIds.includes(survey.projectId),
+    );
+    await mapWithConcurrency(projectIds, 1, async (projectId) => {
+      await formService.pullForms(projectId);
+      await layerService.pullLayers(projectId);
+      await pullSurveys(this.context, projectId);
+      await checkForServerRestore(this.context, projectId);
+    });
+  }
+
   private async requeueFailedSurveys(
     shouldRequeue: (survey: QueuedSurvey) => boolean,
-  ): Promise<number> {
+  ): Promise<void> {
     const requeuedCount = await this.context.database.runTransaction(async (transaction) => {
       const failedSurveys = (await listQueuedSurveys(transaction)).filter(
         (survey) => survey.syncState === 'error' && shouldRequeue(survey),
@@ -129,6 +148,5 @@ export class SyncService {
     if (requeuedCount > 0) {
       this.context.changes.notifyListeners('surveys', 'attachments', 'outbox');
     }
-    return requeuedCount;
   }
 }
