@@ -72,10 +72,26 @@ CREATE TABLE `outbox_items` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_items_ref_index` ON `outbox_items` (`ref_id`);--> statement-breakpoint
 CREATE INDEX `outbox_items_survey_index` ON `outbox_items` (`survey_id`);--> statement-breakpoint
+CREATE TABLE `capture_requests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`survey_id` text NOT NULL,
+	`field_id` text NOT NULL,
+	`source` text NOT NULL,
+	`started_at` text NOT NULL,
+	`start_fix` text,
+	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `queued_photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`survey_id` text NOT NULL,
 	`field_id` text NOT NULL,
+	`source` text NOT NULL,
+	`picked_uri` text NOT NULL,
+	`capture_time` text,
+	`location` text,
+	`attempt_count` integer NOT NULL,
+	`error_code` text,
 	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
