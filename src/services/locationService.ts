@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { once } from 'es-toolkit/function';
 
 import type { Location } from '../api/types';
 import { AppError, type AppErrorCode, logError } from '../core/errors';
@@ -26,10 +27,13 @@ export class LocationService {
   private statusTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly device: DeviceAdapters) {
-    // The user may have changed the permission or the location switch in the system settings.
     device.lifecycle.watchForeground((isInForeground) => {
       if (isInForeground && this.consumerCount > 0) {
+        // The user may have changed the permission or the location switch in the system settings.
         this.scheduleRestart();
+      } else if (this.store.getState().status === 'tracking') {
+        // Timers stop in the background, so the fix would still look current at the next site.
+        this.reportSearching();
       }
     });
   }
@@ -40,12 +44,12 @@ export class LocationService {
     if (this.consumerCount === 1 || this.store.getState().status in ERROR_CODES_BY_STATUS) {
       this.scheduleRestart();
     }
-    return () => {
+    return once(() => {
       this.consumerCount -= 1;
       if (this.consumerCount === 0) {
         this.scheduleRestart();
       }
-    };
+    });
   }
 
   /** Asks again after a denial. It has no effect when the permission is `blocked`. */
@@ -108,6 +112,7 @@ export class LocationService {
       this.reportServicesOff();
     } else if (permission === 'precise' || permission === 'approximate') {
       this.store.setState({ status: 'searching', permission, fix: null });
+      this.resetFixTimer();
       this.removeWatch = await location.watchPosition(this.createFixHandler(), () =>
         this.handleWatchError(),
       );
@@ -128,9 +133,22 @@ export class LocationService {
       if (timestampMs === firstTimestampMs && ageMs > MAX_FIRST_FIX_AGE_MS) {
         return;
       }
-      this.setStatusTimer(FIX_LIFETIME_MS, () => this.reportSearching());
+      this.resetFixTimer();
       this.store.setState({ status: 'tracking', fix });
     };
+  }
+
+  private resetFixTimer(): void {
+    this.setStatusTimer(FIX_LIFETIME_MS, () => void this.handleFixExpiry().catch(logError));
+  }
+
+  /** When location is turned off during a watch, Android stops its fixes without an error. */
+  private async handleFixExpiry(): Promise<void> {
+    this.reportSearching();
+    this.resetFixTimer();
+    if (!(await this.device.location.hasServicesEnabled())) {
+      this.scheduleRestart();
+    }
   }
 
   private handleWatchError(): void {

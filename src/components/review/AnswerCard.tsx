@@ -47,5 +47,9 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   // The touch target extends into the card's padding.
-  editButton: { marginVertical: -spacing.lg, marginRight: -spacing.lg, paddingHorizontal: spacing.lg },
+  editButton: {
+    marginVertical: -spacing.lg,
+    marginRight: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
 });

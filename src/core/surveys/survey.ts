@@ -18,6 +18,8 @@ export const SURVEY_STATUSES: LocalSurveyStatus[] = ['draft', 'submitted', 'sync
 
 export const SITE_STEP_INDEX = 0;
 
+const MAX_NEW_DRAFT_AGE_MS = 60_000;
+
 /** What the wizard edits and autosaves. */
 export interface DraftContent {
   siteLabel: string;
@@ -84,6 +86,11 @@ export function canReopenSurvey(
   return (
     survey.authorId === userId && (survey.status === 'rejected' || survey.syncState === 'error')
   );
+}
+
+/** Only for a new draft can the surveyor be assumed to be standing at its site. */
+export function isNewDraft({ createdAt }: Pick<LocalSurvey, 'createdAt'>, now: Date): boolean {
+  return Math.abs(now.getTime() - Date.parse(createdAt)) <= MAX_NEW_DRAFT_AGE_MS;
 }
 
 /** The wizard shows the Site step at index 0, then the form's steps, then Review. */

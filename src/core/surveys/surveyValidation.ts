@@ -26,7 +26,10 @@ export function hasAcceptedAccuracy({ accuracyM }: Location): boolean {
   return accuracyM !== null && accuracyM <= MAX_ACCEPTED_ACCURACY_M;
 }
 
-export function needsAccuracyConfirmation({ location, isAccuracyConfirmed }: DraftContent): boolean {
+export function needsAccuracyConfirmation({
+  location,
+  isAccuracyConfirmed,
+}: DraftContent): boolean {
   return location !== null && !hasAcceptedAccuracy(location) && !isAccuracyConfirmed;
 }
 

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
 
+import { logError } from '../../core/errors';
 import { radius, sizes } from '../../theme';
 import type { DatePickerProps } from '../datePicker';
 
@@ -18,9 +19,17 @@ function AndroidDatePicker(props: DatePickerProps): null {
       maximumDate: props.maximumDate,
       onValueChange: (_event, date) => props.onSelect(date),
       onDismiss: props.onDismiss,
+      // A dialog that fails to open calls neither of the other callbacks.
+      onError(error) {
+        logError(error);
+        props.onDismiss();
+      },
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date').catch(logError);
+  }, []);
   return null;
 }
 

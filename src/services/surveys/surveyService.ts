@@ -1,9 +1,12 @@
+import { pick } from 'es-toolkit/object';
+
 import type { Form } from '../../api/types';
 import { AppError, logError } from '../../core/errors';
 import { MAX_NAME_LENGTH } from '../../core/limits';
 import {
   canReopenSurvey,
   type DraftContent,
+  EMPTY_DRAFT_CONTENT,
   getReviewStepIndex,
   type LocalSurvey,
 } from '../../core/surveys/survey';
@@ -32,8 +35,15 @@ import {
 import type { AttachmentServices } from '../attachments/attachmentServices';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
 import { queueSubmission } from '../sync/outboxTransitions';
+import { DraftEditor } from './draftEditor';
 
 export type DraftSite = Partial<Pick<DraftContent, 'siteLabel' | 'location'>>;
+
+/** A survey and the form version that it was started on. */
+export interface SurveyWithForm {
+  survey: LocalSurvey;
+  form: FormVersion;
+}
 
 async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Promise<void> {
   const { steps } = await getFormVersion(transaction, survey.formId, survey.formVersion);
@@ -42,12 +52,17 @@ async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Pr
   }
   const [error] = listSurveyErrors(survey, steps, await listAttachments(transaction, survey.id));
   if (error) {
-    throw new AppError('invalid_answer', `surveyId=${survey.id} has invalid fieldKey=${error.fieldKey}`);
+    throw new AppError(
+      'invalid_answer',
+      `surveyId=${survey.id} has invalid fieldKey=${error.fieldKey}`,
+    );
   }
 }
 
 /** The life of a survey on this phone. No method uses the network. */
 export class SurveyService {
+  private readonly editorsBySurveyId = new Map<string, DraftEditor>();
+
   constructor(
     private readonly context: ServiceContext,
     private readonly attachmentServices: AttachmentServices,
@@ -58,8 +73,16 @@ export class SurveyService {
     return getSurvey(this.context.database.executor, surveyId);
   }
 
-  getSurveyForm(survey: LocalSurvey): Promise<FormVersion> {
-    return getFormVersion(this.context.database.executor, survey.formId, survey.formVersion);
+  /** Loads a survey for display. A rejected survey becomes a draft when its author opens it. */
+  async openSurvey(surveyId: string): Promise<SurveyWithForm> {
+    const { user, database } = this.context;
+    let survey = await this.getSurvey(surveyId);
+    if (survey.status === 'rejected' && survey.authorId === user.id) {
+      await this.reopenSurvey(surveyId);
+      survey = await this.getSurvey(surveyId);
+    }
+    const form = await getFormVersion(database.executor, survey.formId, survey.formVersion);
+    return { survey, form };
   }
 
   listSurveys(filter: SurveyListFilter, limit: number): Promise<SurveySummary[]> {
@@ -78,6 +101,7 @@ export class SurveyService {
     const { user, device, database, changes } = this.context;
     const createdAt = getCurrentTimestamp(this.context);
     const draft: LocalSurvey = {
+      ...EMPTY_DRAFT_CONTENT,
       id: device.cryptography.createUuid(),
       projectId: form.projectId,
       formId: form.id,
@@ -86,9 +110,6 @@ export class SurveyService {
       authorName: user.name,
       siteLabel: site.siteLabel?.slice(0, MAX_NAME_LENGTH) ?? '',
       location: site.location ?? null,
-      isAccuracyConfirmed: false,
-      answers: {},
-      stepIndex: 0,
       status: 'draft',
       syncState: 'local',
       syncError: null,
@@ -103,7 +124,34 @@ export class SurveyService {
     return draft;
   }
 
-  /** Runs on every keystroke, so it notifies no listener. The caller does when editing ends. */
+  /** Resumes from changes that could not be saved, if the last editor of `draft` has any. */
+  startEditing(draft: LocalSurvey): DraftEditor {
+    const previousEditor = this.editorsBySurveyId.get(draft.id);
+    if (previousEditor?.hasUnsavedChanges()) {
+      return previousEditor;
+    }
+    const editor = new DraftEditor(
+      pick(draft, ['siteLabel', 'location', 'isAccuracyConfirmed', 'answers', 'stepIndex']),
+      {
+        saveContent: (content) => this.saveDraft(draft.id, content),
+        saveStepIndex: (stepIndex) =>
+          updateSurveyState(this.context.database.executor, draft.id, { stepIndex }),
+      },
+    );
+    this.editorsBySurveyId.set(draft.id, editor);
+    return editor;
+  }
+
+  async finishEditing(surveyId: string): Promise<void> {
+    const editor = this.editorsBySurveyId.get(surveyId);
+    await editor?.attemptSave();
+    if (!editor?.hasUnsavedChanges()) {
+      this.editorsBySurveyId.delete(surveyId);
+    }
+    this.context.changes.notifyListeners('surveys');
+  }
+
+  /** Runs on every keystroke, so it leaves notifying the listeners to `finishEditing`. */
   async saveDraft(surveyId: string, content: DraftContent): Promise<void> {
     await updateDraft(this.context.database.executor, surveyId, {
       ...content,

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionBar, Screen } from '../../../components/layout';
+import { SiteMap } from '../../../components/map/SiteMap';
+import { ShareReportButton } from '../../../components/review/ShareReportButton';
+import { Card, InitialsAvatar, ListRow, Notice } from '../../../components/ui';
+import { getMessageForCode } from '../../../core/errorMessages';
+import { formatDateTime } from '../../../core/formatting/dates';
+import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
+import type { SurveyWithForm } from '../../../services/surveys/surveyService';
+import { spacing } from '../../../theme';
+import { LockedSurveyHeader } from './LockedSurveyHeader';
+import { RejectionNotice } from './RejectionNotice';
+import { ReviewStep } from './ReviewStep';
+import { SyncErrorActions } from './SyncErrorActions';
+
+const MAP_HEIGHT = 140;
+
+/** The read-only Review of a submitted survey, whether the user's or another person's. */
+export function LockedSurvey({ survey, form }: SurveyWithForm): ReactElement {
+  const { attachments, isLoading } = useSurveyAttachments(survey.id);
+  const { location, rejection, syncState, syncError } = survey;
+
+  return (
+    <Screen>
+      <LockedSurveyHeader survey={survey} form={form} />
+      <ReviewStep
+        steps={form.steps}
+        content={survey}
+        attachments={attachments}
+        isLoading={isLoading}
+      >
+        {rejection && <RejectionNotice rejection={rejection} />}
+        {syncState === 'pending' && (
+          <Notice
+            tone="info"
+            icon="cloud-upload-outline"
+            title="Waiting to upload"
+            message="It is safe on this phone, and can’t be changed now."
+          />
+        )}
+        {syncState === 'error' && (
+          <Notice
+            tone="error"
+            icon="cloud-alert"
+            title="This survey didn’t upload"
+            message={`${getMessageForCode(syncError ?? 'unknown')} Your work is safe on this phone.`}
+          />
+        )}
+        <Card style={styles.authorCard}>
+          {location && <SiteMap location={location} status={survey.status} height={MAP_HEIGHT} />}
+          <ListRow
+            leading={<InitialsAvatar name={survey.authorName} />}
+            title={survey.authorName}
+            detail={`Submitted ${formatDateTime(survey.submittedAt ?? survey.updatedAt)}`}
+          />
+        </Card>
+      </ReviewStep>
+      {syncState === 'error' && <SyncErrorActions survey={survey} />}
+      {syncState === 'uploaded' && (
+        <ActionBar
+          primary={<ShareReportButton surveyId={survey.id} siteLabel={survey.siteLabel} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  authorCard: { gap: 0, padding: spacing.md, paddingBottom: 0 },
+});

@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { FormStep } from '../../../api/types';
+import { Screen } from '../../../components/layout';
+import { Button } from '../../../components/ui';
+import { formatCount } from '../../../core/formatting/quantities';
+import { isAttachmentType } from '../../../core/surveys/fieldValidation';
+import { getReviewStepIndex } from '../../../core/surveys/survey';
+import { listSurveyErrors, type SurveyError } from '../../../core/surveys/surveyValidation';
+import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
+import type { DraftEditor } from '../../../services/surveys/draftEditor';
+import { useStepNavigation } from '../hooks/useStepNavigation';
+import { AccuracyWarningDialog } from './AccuracyWarningDialog';
+import { ReviewStep } from './ReviewStep';
+import { StepActions } from './StepActions';
+import { StepFields } from './StepFields';
+import { StepProgress } from './StepProgress';
+
+function omitAttachmentFields(step: FormStep): FormStep {
+  return { ...step, fields: step.fields.filter((field) => !isAttachmentType(field.type)) };
+}
+
+interface WizardProps {
+  editor: DraftEditor;
+  steps: FormStep[];
+  /** Null in a form preview, which can attach nothing and so requires no attachment. */
+  surveyId: string | null;
+  renderHeader: (progress: ReactElement) => ReactElement;
+  /** Shown at the top of every step. */
+  notice?: ReactNode;
+  isSubmitting?: boolean;
+  onSubmit: () => void;
+}
+
+/** The Site step, the form's steps and Review, over one draft. */
+export function Wizard({
+  editor,
+  steps,
+  surveyId,
+  renderHeader,
+  notice,
+  isSubmitting = false,
+  onSubmit,
+}: WizardProps): ReactElement {
+  const { attachments, queuedPhotos = [], isLoading } = useSurveyAttachments(surveyId);
+  // Next counts the photos that are still processing. Submit waits for them.
+  const countedAttachments = [...attachments, ...queuedPhotos];
+  const isProcessing = queuedPhotos.length > 0;
+
+  function listErrors(): SurveyError[] {
+    const checkedSteps = surveyId === null ? steps.map(omitAttachmentFields) : steps;
+    return listSurveyErrors(editor.getContent(), checkedSteps, countedAttachments);
+  }
+
+  const reviewStepIndex = getReviewStepIndex(steps);
+  const navigation = useStepNavigation({ editor, reviewStepIndex, listErrors, onSubmit });
+  const { stepIndex } = navigation;
+  const formStep = steps[stepIndex - 1];
+  const isReview = stepIndex === reviewStepIndex;
+
+  const submitButton = (
+    <Button
+      icon="send"
+      label={isProcessing ? `Saving ${formatCount(queuedPhotos.length, 'photo')}…` : 'Submit'}
+      isLoading={isLoading || isProcessing || isSubmitting}
+      onPress={navigation.submitIfValid}
+    />
+  );
+
+  return (
+    <Screen>
+      {renderHeader(
+        <StepProgress
+          title={formStep?.title ?? (isReview ? 'Review' : 'Site')}
+          stepIndex={stepIndex}
+          stepCount={reviewStepIndex + 1}
+        />,
+      )}
+      {isReview ? (
+        <ReviewStep
+          steps={steps}
+          content={editor.getContent()}
+          attachments={attachments}
+          isLoading={isLoading}
+          errors={listErrors()}
+          onEditStep={navigation.editStep}
+        >
+          {notice}
+        </ReviewStep>
+      ) : (
+        <StepFields
+          key={stepIndex}
+          editor={editor}
+          surveyId={surveyId}
+          step={formStep}
+          reportedError={navigation.reportedError}
+          attachments={countedAttachments}
+          notice={notice}
+        />
+      )}
+      <StepActions navigation={navigation} submitButton={isReview ? submitButton : null} />
+      {navigation.isAccuracyWarningOpen && (
+        <AccuracyWarningDialog
+          editor={editor}
+          onConfirm={navigation.confirmAccuracy}
+          onCancel={navigation.closeAccuracyWarning}
+        />
+      )}
+    </Screen>
+  );
+}
