@@ -22,3 +22,9 @@ export function getSubmissionBounds(dayRange: DayRange | null): SubmissionBounds
     submittedBefore: addDays(parseISO(dayRange.lastDay), 1).toISOString(),
   };
 }
+
+/** Sets one end of `dayRange` to `day`. The other end follows when `day` passes it. */
+export function moveRangeEnd(dayRange: DayRange, end: keyof DayRange, day: string): DayRange {
+  const movedRange = { ...dayRange, [end]: day };
+  return movedRange.firstDay <= movedRange.lastDay ? movedRange : { firstDay: day, lastDay: day };
+}

@@ -1,3 +1,5 @@
+import filenamify from 'filenamify/browser';
+
 import type { ExportFormat } from '../../api/types';
 import type { DayRange } from './dayRange';
 
@@ -6,17 +8,15 @@ const MAX_TITLE_CODE_POINTS = 55;
 
 // expo-file-system does not percent-encode these, and Android refuses them in a file URI.
 const URI_RESERVED_PATTERN = /[[\]^]/g;
+const HIDDEN_FILE_PREFIX_PATTERN = /^[.\s]+/;
 
 function sanitizeTitle(title: string): string {
-  const shortTitle = Array.from(title.normalize()).slice(0, MAX_TITLE_CODE_POINTS).join('');
-  return (
-    shortTitle
-      .replace(/[^\w ]/g, '-')
-      .normalize()
-      .replace(URI_RESERVED_PATTERN, '')
-      .replace(/^[.\s]+/, '')
-      .trimEnd() || 'Unnamed'
-  );
+  // filenamify decomposes accents, and its own truncation can split a surrogate pair.
+  const safeTitle = filenamify(title, { replacement: '-', maxLength: Infinity })
+    .normalize()
+    .replace(URI_RESERVED_PATTERN, '')
+    .replace(HIDDEN_FILE_PREFIX_PATTERN, '');
+  return Array.from(safeTitle).slice(0, MAX_TITLE_CODE_POINTS).join('').trim() || 'Unnamed';
 }
 
 function describeDays(dayRange: DayRange | null, today: string): string {

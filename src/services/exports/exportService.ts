@@ -42,10 +42,7 @@ export class ExportService {
 
   constructor(private readonly context: ServiceContext) {}
 
-  async downloadExport(
-    request: ExportRequest,
-    options: TransferOptions = {},
-  ): Promise<ExportedFile> {
+  async downloadExport(request: ExportRequest, options: TransferOptions): Promise<ExportedFile> {
     const { api, device } = this.context;
     const { form, format, dayRange, estimatedBytes } = request;
     const today = formatIsoDate(device.clock.getCurrentTime());
@@ -60,7 +57,7 @@ export class ExportService {
 
   async downloadReport(
     survey: { id: string; siteLabel: string },
-    options: TransferOptions = {},
+    options: TransferOptions,
   ): Promise<ExportedFile> {
     const name = getReportFileName(survey.siteLabel);
     const query = { timeZone: getTimeZone() };
