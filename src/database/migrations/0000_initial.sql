@@ -56,6 +56,9 @@ CREATE TABLE `layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
 	`metadata` text NOT NULL,
+	`copy` text,
+	`is_visible` integer DEFAULT true NOT NULL,
+	`opacity` real DEFAULT 0.7 NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
