@@ -3,6 +3,7 @@ import { getFormContent } from './formContent';
 import { findSavedForm, type FormDraft, rebaseDraft } from './formDraft';
 
 export interface FormListEntry {
+  id: string;
   /** Null for a form that exists only on this phone. */
   savedForm: Form | null;
   /** What the form builder opens. */
@@ -23,12 +24,12 @@ export function createUnchangedDraft(form: Form): FormDraft {
 export function buildFormList(forms: Form[], drafts: FormDraft[]): FormListEntry[] {
   const newEntries = drafts
     .filter((draft) => !findSavedForm(draft, forms))
-    .map((draft) => ({ savedForm: null, draft }));
+    .map((draft) => ({ id: draft.id, savedForm: null, draft }));
   const savedEntries = forms.map((savedForm) => {
     const draft =
       drafts.find((candidate) => findSavedForm(candidate, forms) === savedForm) ??
       createUnchangedDraft(savedForm);
-    return { savedForm, draft: rebaseDraft(draft, savedForm) ?? draft };
+    return { id: savedForm.id, savedForm, draft: rebaseDraft(draft, savedForm) ?? draft };
   });
   return [...newEntries, ...savedEntries];
 }

@@ -1,4 +1,4 @@
-import type { FieldType } from '../../api/types';
+import type { FieldType, Form } from '../../api/types';
 import { formatCount } from '../formatting/quantities';
 import { getAttachmentLimits, isAttachmentType } from '../surveys/fieldValidation';
 import {
@@ -8,6 +8,7 @@ import {
   listFields,
   type StepContent,
 } from './formContent';
+import type { FormDraft } from './formDraft';
 
 export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
   text: 'Text',
@@ -68,4 +69,26 @@ function describeRules(content: FieldContent): string | null {
 /** "Single choice · 4 options" or "Photo · 2 to 10". */
 export function describeField(field: FieldContent): string {
   return [FIELD_TYPE_LABELS[field.type], describeRules(field)].filter(Boolean).join(' · ');
+}
+
+export function describeRequirement(content: FieldContent): string {
+  const { required, minCount } = buildFormField(content);
+  if (minCount !== null && minCount > 0) {
+    return `Either way, surveyors must add at least ${minCount}`;
+  }
+  return required ? 'Surveyors must answer to go on' : 'Surveyors can skip it';
+}
+
+/** "Version 3 · 6 steps · 12 fields" or "Version 3 · Unsaved changes". */
+export function describeDraft({ baseForm, content }: FormDraft, isChanged: boolean): string {
+  if (!baseForm) {
+    return describeSteps(content.steps);
+  }
+  return `Version ${baseForm.version} · ${isChanged ? 'Unsaved changes' : describeSteps(content.steps)}`;
+}
+
+export function describeSave({ published, version }: Form): string {
+  return published
+    ? `Version ${version} is published. Surveyors get it when they next sync.`
+    : 'Saved as unpublished. Surveyors can’t choose it.';
 }

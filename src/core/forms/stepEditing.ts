@@ -1,7 +1,7 @@
 // An edit keeps the ids of existing steps and fields, because exports merge form versions by id.
 import type { FieldType } from '../../api/types';
 import { MAX_NAME_LENGTH } from '../limits';
-import type { FieldContent, StepContent } from './formContent';
+import { type FieldContent, listFields, type StepContent } from './formContent';
 
 export type IdFactory = () => string;
 
@@ -66,7 +66,7 @@ export function deleteStep(steps: StepContent[], stepId: string): StepContent[] 
   return steps.filter((step) => step.id !== stepId);
 }
 
-export function addField(steps: StepContent[], stepId: string, field: FieldContent): StepContent[] {
+function addField(steps: StepContent[], stepId: string, field: FieldContent): StepContent[] {
   return steps.map((step) =>
     step.id === stepId ? { ...step, fields: [...step.fields, field] } : step,
   );
@@ -85,12 +85,15 @@ function replaceField(
   }));
 }
 
-export function updateField(
+/** Replaces the field that has the id of `field`, or appends `field` to the step `stepId`. */
+export function upsertField(
   steps: StepContent[],
-  fieldId: string,
-  changes: Partial<Omit<FieldContent, 'id'>>,
+  stepId: string,
+  field: FieldContent,
 ): StepContent[] {
-  return replaceField(steps, fieldId, (field) => [{ ...field, ...changes }]);
+  return listFields(steps).some(({ id }) => id === field.id)
+    ? replaceField(steps, field.id, () => [field])
+    : addField(steps, stepId, field);
 }
 
 export function duplicateField(

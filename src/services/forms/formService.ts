@@ -1,5 +1,6 @@
 import { updateForm } from '../../api/forms';
 import type { Form } from '../../api/types';
+import { AppError } from '../../core/errors';
 import { buildFormList, type FormListEntry } from '../../core/forms/formList';
 import { listFormDrafts } from '../../database/repositories/formDrafts';
 import { listForms } from '../../database/repositories/forms';
@@ -23,6 +24,16 @@ export class FormService {
   async listFormsWithDrafts(projectId: string): Promise<FormListEntry[]> {
     const drafts = await listFormDrafts(this.context.database.executor, projectId);
     return buildFormList(await this.listForms(projectId), drafts);
+  }
+
+  /** Reads the entry again, so that a stale list cannot overwrite newer edits. */
+  async openListEntry(projectId: string, entryId: string): Promise<void> {
+    const entries = await this.listFormsWithDrafts(projectId);
+    const entry = entries.find(({ id }) => id === entryId);
+    if (!entry) {
+      throw new AppError('not_found', `no form or draft has entryId=${entryId}`);
+    }
+    this.editor.setDraft(entry.draft);
   }
 
   pullForms(projectId: string): Promise<Form[]> {

@@ -1,0 +1,51 @@
+import { xor } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconTile, ListCard, ListRow, Notice, SectionTitle } from '../../../../components/ui';
+import { formatBytes, formatCount } from '../../../../core/formatting/quantities';
+import { useFormDraft } from '../hooks/useFormDraft';
+import type { ErrorDisplay } from '../hooks/useFormValidation';
+import { useServerLayers } from '../hooks/useServerLayers';
+import { SwitchRow } from './SwitchRow';
+
+interface LayerLinksProps {
+  errorDisplay: ErrorDisplay;
+}
+
+export function LayerLinks({ errorDisplay }: LayerLinksProps): ReactElement {
+  const { editor, draft } = useFormDraft();
+  const layers = useServerLayers().data;
+  const { layerIds } = draft.content;
+  const errorMessage = errorDisplay.getMessage('layers');
+
+  return (
+    <>
+      <SectionTitle title="Linked map layers" />
+      {errorMessage !== undefined && (
+        <View ref={errorDisplay.getAnchor('layers')}>
+          <Notice tone="error" message={errorMessage} />
+        </View>
+      )}
+      <ListCard>
+        {layers?.map((layer) => (
+          <SwitchRow
+            key={layer.id}
+            title={layer.name}
+            detail={`${formatCount(layer.featureCount, 'feature')} · ${formatBytes(layer.bytes)}`}
+            leading={<IconTile icon="layers-outline" hexColor={layer.style.color} />}
+            value={layerIds.includes(layer.id)}
+            onChange={() => editor.updateContent({ layerIds: xor(layerIds, [layer.id]) })}
+          />
+        ))}
+        {layers?.length === 0 && (
+          <ListRow
+            title="No layers yet"
+            detail="Upload one under Admin, Layers. Surveyors download the layers linked to a form."
+            leading={<IconTile icon="layers-outline" tone="neutral" />}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
