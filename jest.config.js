@@ -6,12 +6,10 @@ const ESM_PACKAGES = [
   'filenamify',
   'flatbush',
   'flatqueue',
+  'geoflatbush',
   'geokdbush',
-  'kdbush',
-  'lineclip',
   'polylabel',
   'robust-predicates',
-  'supercluster',
   'tinyqueue',
 ];
 
