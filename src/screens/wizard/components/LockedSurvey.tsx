@@ -5,11 +5,11 @@ import { ActionBar, Screen } from '../../../components/layout';
 import { SiteMap } from '../../../components/map/SiteMap';
 import { ShareReportButton } from '../../../components/review/ShareReportButton';
 import { Card, InitialsAvatar, ListRow, Notice } from '../../../components/ui';
-import { getMessageForCode } from '../../../core/errorMessages';
 import { formatDateTime } from '../../../core/formatting/dates';
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { SurveyWithForm } from '../../../services/surveys/surveyService';
 import { spacing } from '../../../theme';
+import { formatFailure } from '../../sync/queueText';
 import { LockedSurveyHeader } from './LockedSurveyHeader';
 import { RejectionNotice } from './RejectionNotice';
 import { ReviewStep } from './ReviewStep';
@@ -45,7 +45,7 @@ export function LockedSurvey({ survey, form }: SurveyWithForm): ReactElement {
             tone="error"
             icon="cloud-alert"
             title="This survey didn’t upload"
-            message={`${getMessageForCode(syncError ?? 'unknown')} Your work is safe on this phone.`}
+            message={formatFailure(syncError ?? 'unknown')}
           />
         )}
         <Card style={styles.authorCard}>

@@ -1,9 +1,11 @@
+import { partition } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { FormStep } from '../../../api/types';
 import { Screen } from '../../../components/layout';
 import { Button } from '../../../components/ui';
 import { formatCount } from '../../../core/formatting/quantities';
+import { isProcessing } from '../../../core/photos/capture';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
 import { getReviewStepIndex } from '../../../core/surveys/survey';
 import { listSurveyErrors, type SurveyError } from '../../../core/surveys/surveyValidation';
@@ -11,6 +13,7 @@ import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { useStepNavigation } from '../hooks/useStepNavigation';
 import { AccuracyWarningDialog } from './AccuracyWarningDialog';
+import { FailedPhotoNotice } from './FailedPhotoNotice';
 import { ReviewStep } from './ReviewStep';
 import { StepActions } from './StepActions';
 import { StepFields } from './StepFields';
@@ -42,10 +45,11 @@ export function Wizard({
   isSubmitting = false,
   onSubmit,
 }: WizardProps): ReactElement {
-  const { attachments, queuedPhotos = [], isLoading } = useSurveyAttachments(surveyId);
+  const { attachments, queuedPhotos, isLoading } = useSurveyAttachments(surveyId);
+  const [processingPhotos, failedPhotos] = partition(queuedPhotos, isProcessing);
   // Next counts the photos that are still processing. Submit waits for them.
-  const countedAttachments = [...attachments, ...queuedPhotos];
-  const isProcessing = queuedPhotos.length > 0;
+  const countedAttachments = [...attachments, ...processingPhotos];
+  const isSavingPhotos = processingPhotos.length > 0;
 
   function listErrors(): SurveyError[] {
     const checkedSteps = surveyId === null ? steps.map(omitAttachmentFields) : steps;
@@ -61,8 +65,8 @@ export function Wizard({
   const submitButton = (
     <Button
       icon="send"
-      label={isProcessing ? `Saving ${formatCount(queuedPhotos.length, 'photo')}…` : 'Submit'}
-      isLoading={isLoading || isProcessing || isSubmitting}
+      label={isSavingPhotos ? `Saving ${formatCount(processingPhotos.length, 'photo')}…` : 'Submit'}
+      isLoading={isLoading || isSavingPhotos || isSubmitting}
       onPress={navigation.submitIfValid}
     />
   );
@@ -86,6 +90,11 @@ export function Wizard({
           onEditStep={navigation.editStep}
         >
           {notice}
+          <FailedPhotoNotice
+            steps={steps}
+            failedPhotos={failedPhotos}
+            onEditStep={navigation.editStep}
+          />
         </ReviewStep>
       ) : (
         <StepFields
