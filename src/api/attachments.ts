@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import type { AttachmentVariant } from '../core/attachments/attachment';
 import type { LocalAttachment } from '../core/surveys/survey';
-import type { ApiClient, UploadOptions } from './client';
+import type { ApiClient, DownloadOptions, UploadOptions } from './client';
 import { assertResponseShape } from './responses';
 import type { AttachmentReceipt } from './types';
 
@@ -26,4 +27,14 @@ export async function uploadAttachment(
   const receipt = await api.uploadFile<AttachmentReceipt>(path, { ...options, mime, fields });
   assertResponseShape(receiptSchema, receipt);
   return receipt;
+}
+
+export function downloadAttachment(
+  api: ApiClient,
+  attachmentId: string,
+  variant: AttachmentVariant,
+  options: DownloadOptions,
+): Promise<void> {
+  const path = `/attachments/${attachmentId}`;
+  return api.downloadFile(variant === 'full' ? path : `${path}/thumbnail`, options);
 }

@@ -1,20 +1,29 @@
-import type { LocalAttachment } from '../core/surveys/survey';
+import { skipToken } from '@tanstack/react-query';
+
+import type { SurveyAttachments } from '../services/attachments/attachmentServices';
 import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
 
-const NO_ATTACHMENTS: LocalAttachment[] = [];
+const NO_ATTACHMENTS: SurveyAttachments = {
+  attachments: [],
+  queuedPhotos: [],
+  failedPhotos: [],
+  isEditable: false,
+};
 
-export function useSurveyAttachments(surveyId: string | null): {
-  attachments: LocalAttachment[];
+interface SurveyAttachmentsState extends SurveyAttachments {
   processingCount: number;
   isLoading: boolean;
-} {
+}
+
+/** Returns no attachments when `surveyId` is null. */
+export function useSurveyAttachments(surveyId: string | null): SurveyAttachmentsState {
   const { attachmentServices } = useUserServices();
   const { data = NO_ATTACHMENTS, isLoading } = useLocalQuery({
     queryKey: ['surveyAttachments', surveyId],
-    queryFn: () => attachmentServices.listAttachments(surveyId ?? ''),
-    enabled: surveyId !== null,
-    topics: ['attachments'],
+    queryFn:
+      surveyId === null ? skipToken : () => attachmentServices.getSurveyAttachments(surveyId),
+    topics: ['attachments', 'surveys'],
   });
-  return { attachments: data, processingCount: 0, isLoading };
+  return { ...data, processingCount: data.queuedPhotos.length, isLoading };
 }

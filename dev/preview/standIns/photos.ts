@@ -1,3 +1,32 @@
-import type { PhotoAdapters } from '../../../src/platform/photos';
+import { parse } from 'exifr/dist/lite.esm.js';
 
-export const photos: PhotoAdapters = {};
+import type { ExifTags } from '../../../src/core/photos/photoMetadata';
+import { photos as nativePhotos } from '../../../src/platform/native/photos';
+import type { PhotoAdapters, PickedPhoto } from '../../../src/platform/photos';
+import { readBlob } from './blobStore';
+
+interface ParsedTags extends ExifTags {
+  latitude?: number;
+  longitude?: number;
+}
+
+/** Returns the file's tags as the iOS picker does: flat, with unsigned decimal coordinates. */
+async function readExifTags(uri: string): Promise<ExifTags> {
+  const content = await (await readBlob(uri)).arrayBuffer();
+  // exifr's result is untyped, and it rejects a format such as PNG, for which a phone has no tags.
+  const parsedTags = (await parse(content, { reviveValues: false }).catch(() => undefined)) as
+    ParsedTags | undefined;
+  const { latitude = NaN, longitude = NaN, ...tags } = parsedTags ?? {};
+  return { ...tags, GPSLatitude: Math.abs(latitude), GPSLongitude: Math.abs(longitude) };
+}
+
+function addExifTags(pickedPhotos: PickedPhoto[]): Promise<PickedPhoto[]> {
+  return Promise.all(pickedPhotos.map(async ({ uri }) => ({ uri, exif: await readExifTags(uri) })));
+}
+
+/** In a browser both pickers are file dialogs, which return no EXIF. */
+export const photos: PhotoAdapters = {
+  ...nativePhotos,
+  launchCamera: async () => addExifTags(await nativePhotos.launchCamera()),
+  launchLibrary: async (maxCount) => addExifTags(await nativePhotos.launchLibrary(maxCount)),
+};

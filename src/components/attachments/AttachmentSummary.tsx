@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Attachment, FormField, Location } from '../../api/types';
 import { formatCount } from '../../core/formatting/quantities';
-import { AppText } from '../ui';
+import { spacing } from '../../theme';
+import { AppText, DetailRow, DividedList } from '../ui';
+import { FileRow } from './FileRow';
+import { PhotoGrid } from './PhotoGrid';
 
 interface AttachmentSummaryProps {
   field: FormField;
@@ -10,10 +14,34 @@ interface AttachmentSummaryProps {
   siteLocation: Location | null;
 }
 
-export function AttachmentSummary({ field, attachments }: AttachmentSummaryProps): ReactElement {
+/** The attachments of one photo or file field, in a review card. */
+export function AttachmentSummary({
+  field,
+  attachments,
+  siteLocation,
+}: AttachmentSummaryProps): ReactElement {
+  const { label, type } = field;
+  if (attachments.length === 0) {
+    return <DetailRow isCompact label={label} value={`No ${type}s`} valueColor="secondaryText" />;
+  }
   return (
-    <AppText variant="detail" color="secondaryText">
-      {field.label} · {formatCount(attachments.length, field.type)}
-    </AppText>
+    <View style={type === 'photo' && styles.photos}>
+      <AppText variant="detail" color="secondaryText">
+        {label} · {formatCount(attachments.length, type)}
+      </AppText>
+      {type === 'photo' ? (
+        <PhotoGrid isCompact fieldLabel={label} photos={attachments} siteLocation={siteLocation} />
+      ) : (
+        <DividedList>
+          {attachments.map((file) => (
+            <FileRow key={file.id} file={file} />
+          ))}
+        </DividedList>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  photos: { gap: spacing.sm },
+});
