@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { getBounds } from '../../core/geometry/bounds';
 import type { Coordinates } from '../../core/geometry/coordinates';
 import { useActiveProject } from '../../hooks/useActiveProject';
+import { useBaseMap } from '../../hooks/useBaseMap';
+import { useLayers } from '../../hooks/useLayers';
 import { Icon } from '../ui';
-import { MapCanvas } from './MapCanvas';
+import { LayerMap } from './LayerMap';
 import { getPinColor } from './pinColor';
 import { useMapCamera } from './useMapCamera';
 
@@ -25,6 +27,8 @@ interface PinPlacementMapProps {
 /** A map that the user moves under a fixed pin to choose a position. */
 export function PinPlacementMap({ initialLocation, onChange }: PinPlacementMapProps): ReactElement {
   const { extent } = useActiveProject();
+  const baseMap = useBaseMap();
+  const layers = useLayers().data;
   const camera = useMapCamera(initialLocation ? getBounds([initialLocation]) : extent);
   const center = camera.hasMoved ? camera.viewport?.center : undefined;
   const reportPosition = useEffectEvent(onChange);
@@ -39,11 +43,11 @@ export function PinPlacementMap({ initialLocation, onChange }: PinPlacementMapPr
   }, [center]);
 
   return (
-    <MapCanvas camera={camera}>
+    <LayerMap camera={camera} baseMap={baseMap} layers={layers}>
       <View style={styles.pin}>
         <Icon name="map-marker" size={PIN_SIZE} hexColor={getPinColor('draft')} />
       </View>
-    </MapCanvas>
+    </LayerMap>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { getBounds } from '../../core/geometry/bounds';
 import type { Coordinates } from '../../core/geometry/coordinates';
 import type { LocalSurveyStatus } from '../../core/surveys/survey';
+import { useLayers } from '../../hooks/useLayers';
 import { getPinColor } from './pinColor';
 import { StillMap } from './StillMap';
 
@@ -14,7 +15,8 @@ interface SiteMapProps {
 
 /** A still map of one survey's site. */
 export function SiteMap({ location, status, height }: SiteMapProps): ReactElement {
+  const layers = useLayers().data;
   const { lat, lon } = location;
   const pin = { id: 'site', lat, lon, color: getPinColor(status), accessibilityLabel: 'Site pin' };
-  return <StillMap bounds={getBounds([location])} height={height} pins={[pin]} />;
+  return <StillMap bounds={getBounds([location])} height={height} layers={layers} pins={[pin]} />;
 }

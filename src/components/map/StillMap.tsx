@@ -1,28 +1,29 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ComponentProps, type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import type { BoundingBox } from '../../core/geometry/coordinates';
 import { fitCamera } from '../../core/map/camera';
-import type { MapOverlay, MapPin } from '../../platform/map';
-import { MapCanvas } from './MapCanvas';
+import { LayerMap } from './LayerMap';
 import { DEFAULT_PADDING, useMapCamera } from './useMapCamera';
 
-interface StillMapProps {
+interface StillMapProps extends Pick<
+  ComponentProps<typeof LayerMap>,
+  'layers' | 'overlays' | 'pins'
+> {
   bounds: BoundingBox;
   height: number;
-  pins?: MapPin[];
-  overlays?: MapOverlay[];
 }
 
 /** A map that follows `bounds` and ignores gestures. */
-export function StillMap({ bounds, height, pins, overlays = [] }: StillMapProps): ReactElement {
+export function StillMap({ bounds, height, ...content }: StillMapProps): ReactElement {
   const camera = useMapCamera(bounds);
   const boundsKey = bounds.join();
+  const width = camera.viewport?.width;
   const followBounds = useEffectEvent(() => {
     if (camera.viewport) {
       camera.moveCamera(fitCamera(bounds, camera.viewport, DEFAULT_PADDING));
     }
   });
-  useEffect(() => followBounds(), [boundsKey]);
+  useEffect(() => followBounds(), [boundsKey, width]);
 
-  return <MapCanvas camera={camera} stillHeight={height} pins={pins} overlays={overlays} />;
+  return <LayerMap {...content} camera={camera} stillHeight={height} />;
 }

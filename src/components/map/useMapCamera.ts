@@ -59,10 +59,19 @@ export function useMapCamera(
     }
   }
 
+  function moveCamera(camera: Camera): void {
+    if (mapRef.current) {
+      mapRef.current.moveCamera(camera);
+    } else {
+      // The map is unmounted while its screen is covered, and remounts on this camera.
+      setMovedCamera(camera);
+    }
+  }
+
   return {
     viewport,
     hasMoved: movedCamera !== null,
-    moveCamera: (camera) => mapRef.current?.moveCamera(camera),
+    moveCamera,
     mapRef,
     handleLayout,
     handleBoundsChange,

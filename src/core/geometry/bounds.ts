@@ -11,3 +11,8 @@ export function getBounds(positions: Coordinates[]): BoundingBox {
   }
   return [west, south, east, north];
 }
+
+export function doBoundsOverlap(first: BoundingBox, second: BoundingBox): boolean {
+  const [west, south, east, north] = first;
+  return west <= second[2] && south <= second[3] && east >= second[0] && north >= second[1];
+}

@@ -1,1 +1,3 @@
-export const mapScreens = {};
+import { LayerDownloadsScreen } from '../../screens/layers/LayerDownloadsScreen';
+
+export const mapScreens = { LayerDownloads: LayerDownloadsScreen };

@@ -6,7 +6,7 @@ import type { Shape } from '../../core/map/shapes';
 import { radius, textVariants } from '../../theme';
 import type { MapPin, ShapeStyle } from '../map';
 
-// An unchanged shape or style must not send its vertices to the native side again.
+// A change to one layer or to the pins does not re-render the shapes of the others.
 const MemoizedCircle = memo(Circle);
 const MemoizedPolygon = memo(Polygon);
 const MemoizedPolyline = memo(Polyline);

@@ -1,0 +1,72 @@
+import { unescape, upperFirst, words } from 'es-toolkit/string';
+
+import { formatInteger } from '../formatting/quantities';
+import type { Coordinates } from '../geometry/coordinates';
+import { getCompassDirection } from '../geometry/compass';
+import type { FeatureProperties } from './normalForm';
+import type { Proximity } from './proximity';
+
+// Layers converted from KML or an RSS feed carry HTML in their descriptions.
+const LINE_BREAK_TAG_PATTERN = /\s*<(?:br\s*\/?|\/(?:p|div|tr|li))>\s*/gi;
+const FORMATTING_TAG_PATTERN =
+  /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|ul|ol|li|table|tbody|thead|tr|th|td)(?:\s[^<>]*)?>/gi;
+
+export interface PropertyRow {
+  name: string;
+  label: string;
+  value: string;
+}
+
+/** Returns an empty string for a value with nothing to show. */
+export function formatPropertyValue(value: unknown): string {
+  if (typeof value === 'string') {
+    const text = value.replace(LINE_BREAK_TAG_PATTERN, '\n').replace(FORMATTING_TAG_PATTERN, ' ');
+    return unescape(text)
+      .replace(/(?: |&nbsp;)+/g, ' ')
+      .trim();
+  }
+  if (typeof value === 'number') {
+    return String(value);
+  }
+  if (typeof value === 'boolean') {
+    return value ? 'Yes' : 'No';
+  }
+  if (Array.isArray(value)) {
+    return value.map(formatPropertyValue).join(', ');
+  }
+  return listPropertyRows({ ...(value ?? {}) })
+    .map((row) => `${row.label}: ${row.value}`)
+    .join('\n');
+}
+
+/** "pubDate" and "PUB_DATE" become "Pub date". A single word keeps its case, as in "LGA". */
+function formatPropertyName(name: string): string {
+  const isCompoundIdentifier = /^\w+$/.test(name) && /_|[a-z][A-Z]/.test(name);
+  return upperFirst(isCompoundIdentifier ? words(name).join(' ').toLowerCase() : name);
+}
+
+export function listPropertyRows(properties: FeatureProperties): PropertyRow[] {
+  return Object.entries(properties)
+    .map(([name, value]) => ({
+      name,
+      label: formatPropertyName(name),
+      value: formatPropertyValue(value),
+    }))
+    .filter((row) => row.value !== '');
+}
+
+function formatKilometres(distanceM: number): string {
+  const distanceKm = distanceM / 1000;
+  if (distanceKm >= 100) {
+    return `${formatInteger(Math.round(distanceKm))} km`;
+  }
+  return `${distanceKm.toFixed(distanceKm < 1 ? 2 : 1)} km`;
+}
+
+/** "3.4 km south-east", or "0 km · you are inside". */
+export function formatProximity(origin: Coordinates, proximity: Proximity): string {
+  const { distanceM, nearestVertex } = proximity;
+  return nearestVertex
+    ? `${formatKilometres(distanceM)} ${getCompassDirection(origin, nearestVertex)}`
+    : '0 km · you are inside';
+}

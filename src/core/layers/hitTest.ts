@@ -1,0 +1,141 @@
+import { sortBy } from 'es-toolkit/array';
+import polylabel from 'polylabel';
+
+import type { BoundingBox, Coordinates } from '../geometry/coordinates';
+import { getRingArea, getSquaredSegmentDistance } from '../geometry/planar';
+import { getDegreesPerPoint, getLatitudeScale } from '../map/camera';
+import type { ShapeKind } from '../map/shapes';
+import { findContainingParts } from './containment';
+import {
+  getChildRange,
+  getPartKind,
+  getPartSize,
+  getPosition,
+  getRun,
+  type LayerIndex,
+  type Run,
+} from './layerIndex';
+import { buildShape, createDetailWindow } from './shapeSelection';
+
+/** In screen points. */
+const FINGER_RADIUS = 20;
+/** When zoomed out, a whole layer can be under the finger. Only its nearest runs are measured. */
+const MAX_RUN_COUNT = 200;
+
+interface TargetClass {
+  /** The lowest wins. */
+  priority: number;
+  /** The screen points by which a tap may miss. */
+  reach: number;
+}
+
+const TARGET_CLASSES: Record<ShapeKind | 'smallShape', TargetClass> = {
+  point: { priority: 0, reach: FINGER_RADIUS },
+  smallShape: { priority: 1, reach: FINGER_RADIUS },
+  // Narrower, so that a road does not take the taps meant for the parcels beside it.
+  line: { priority: 2, reach: FINGER_RADIUS / 2 },
+  polygon: { priority: 3, reach: 0 },
+};
+
+/** About 500 m. The centre of a larger polygon can be far from the site that the user means. */
+const MAX_CENTRED_SIZE_DEGREES = 0.005;
+const OUTLINE_TOLERANCE_TO_SIZE_RATIO = 0.005;
+const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
+
+export interface PartHit {
+  /** The position in the `indexes` that were searched. */
+  layerPosition: number;
+  partIndex: number;
+}
+
+interface Candidate {
+  partIndex: number;
+  priority: number;
+  /** In degrees of longitude. */
+  distance: number;
+  area: number;
+}
+
+/** Returns the polygon's rings as [longitude, latitude] pairs, simplified relative to its size. */
+function getRings(index: LayerIndex, partIndex: number): [number, number][][] {
+  const tolerance = getPartSize(index, partIndex) * OUTLINE_TOLERANCE_TO_SIZE_RATIO;
+  const shape = buildShape(index, partIndex, createDetailWindow(WORLD_BOUNDS, tolerance));
+  return [shape.vertices, ...shape.holes].map((ring) =>
+    ring.map(({ longitude, latitude }) => [longitude, latitude]),
+  );
+}
+
+/** Returns the distance to the nearest segment of `run`, in degrees of longitude. */
+function getRunDistance(index: LayerIndex, run: Run, tap: Coordinates): number {
+  const scaleY = getLatitudeScale(tap.lat);
+  let minSquaredDistance = Infinity;
+  for (let vertex = run.firstVertex; vertex <= run.lastVertex; vertex += 1) {
+    const start = getPosition(index, vertex);
+    const end = getPosition(index, Math.min(vertex + 1, run.lastVertex));
+    const squaredDistance = getSquaredSegmentDistance(
+      tap.lon - start.lon,
+      (tap.lat - start.lat) * scaleY,
+      end.lon - start.lon,
+      (end.lat - start.lat) * scaleY,
+    );
+    minSquaredDistance = Math.min(minSquaredDistance, squaredDistance);
+  }
+  return Math.sqrt(minSquaredDistance);
+}
+
+function getTargetClass(index: LayerIndex, partIndex: number, zoom: number): TargetClass {
+  const kind = getPartKind(index, partIndex);
+  const isSmall = getPartSize(index, partIndex) < FINGER_RADIUS * getDegreesPerPoint(zoom);
+  return TARGET_CLASSES[isSmall && kind !== 'point' ? 'smallShape' : kind];
+}
+
+function listCandidates(index: LayerIndex, tap: Coordinates, zoom: number): Candidate[] {
+  const candidates = findContainingParts(index, tap).map((partIndex) => {
+    const [outerRing = []] = getRings(index, partIndex);
+    const { priority } = getTargetClass(index, partIndex, zoom);
+    return { partIndex, priority, distance: 0, area: getRingArea(outerRing) };
+  });
+
+  const searchRadius = FINGER_RADIUS * getDegreesPerPoint(zoom);
+  for (const runIndex of index.runTree.neighbors(tap.lon, tap.lat, MAX_RUN_COUNT, searchRadius)) {
+    const run = getRun(index, runIndex);
+    const { priority, reach } = getTargetClass(index, run.partIndex, zoom);
+    const distance = getRunDistance(index, run, tap);
+    if (distance < reach * getDegreesPerPoint(zoom)) {
+      candidates.push({ partIndex: run.partIndex, priority, distance, area: 0 });
+    }
+  }
+  return candidates;
+}
+
+/** Returns the smallest part under the finger, across `indexes`. */
+export function findTappedPart(
+  indexes: LayerIndex[],
+  tap: Coordinates,
+  zoom: number,
+): PartHit | null {
+  const candidates = indexes.flatMap((index, layerPosition) =>
+    listCandidates(index, tap, zoom).map((candidate) => ({ ...candidate, layerPosition })),
+  );
+  const [winner] = sortBy(candidates, ['priority', 'distance', 'area']);
+  return winner ? { layerPosition: winner.layerPosition, partIndex: winner.partIndex } : null;
+}
+
+/** Returns where a survey of the part goes: on a point, inside a small polygon, else at `tap`. */
+export function getSitePosition(
+  index: LayerIndex,
+  partIndex: number,
+  tap: Coordinates,
+): Coordinates {
+  const kind = getPartKind(index, partIndex);
+  const size = getPartSize(index, partIndex);
+  if (kind === 'point') {
+    const pathIndex = getChildRange(index.partStarts, partIndex).start;
+    return getPosition(index, getChildRange(index.pathStarts, pathIndex).start);
+  }
+  if (kind === 'polygon' && size <= MAX_CENTRED_SIZE_DEGREES) {
+    const [lon, lat] = polylabel(getRings(index, partIndex), size / 20);
+    return { lat, lon };
+  }
+  return tap;
+}
