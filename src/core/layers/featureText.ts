@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { unescape, upperFirst, words } from 'es-toolkit/string';
 
 import { formatInteger } from '../formatting/quantities';
@@ -11,14 +12,14 @@ const LINE_BREAK_TAG_PATTERN = /\s*<(?:br\s*\/?|\/(?:p|div|tr|li))>\s*/gi;
 const FORMATTING_TAG_PATTERN =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|ul|ol|li|table|tbody|thead|tr|th|td)(?:\s[^<>]*)?>/gi;
 
-export interface PropertyRow {
+interface PropertyRow {
   name: string;
   label: string;
   value: string;
 }
 
 /** Returns an empty string for a value with nothing to show. */
-export function formatPropertyValue(value: unknown): string {
+function formatPropertyValue(value: unknown): string {
   if (typeof value === 'string') {
     const text = value.replace(LINE_BREAK_TAG_PATTERN, '\n').replace(FORMATTING_TAG_PATTERN, ' ');
     return unescape(text)
@@ -45,7 +46,7 @@ function formatPropertyName(name: string): string {
   return upperFirst(isCompoundIdentifier ? words(name).join(' ').toLowerCase() : name);
 }
 
-export function listPropertyRows(properties: FeatureProperties): PropertyRow[] {
+function listPropertyRows(properties: FeatureProperties): PropertyRow[] {
   return Object.entries(properties)
     .map(([name, value]) => ({
       name,
@@ -53,6 +54,18 @@ export function listPropertyRows(properties: FeatureProperties): PropertyRow[] {
       value: formatPropertyValue(value),
     }))
     .filter((row) => row.value !== '');
+}
+
+/** Returns the feature's label on one line, empty if it has none, and its other properties. */
+export function describeFeature(
+  properties: FeatureProperties,
+  labelProperty: string | null,
+): { label: string; rows: PropertyRow[] } {
+  const [[labelRow], rows] = partition(
+    listPropertyRows(properties),
+    (row) => row.name === labelProperty,
+  );
+  return { label: labelRow?.value.replace(/\s+/g, ' ') ?? '', rows };
 }
 
 function formatKilometres(distanceM: number): string {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import polylabel from 'polylabel';
 
-import type { BoundingBox, Coordinates } from '../geometry/coordinates';
+import { type BoundingBox, type Coordinates, getDistanceM } from '../geometry/coordinates';
 import { getRingArea, getSquaredSegmentDistance } from '../geometry/planar';
 import { getDegreesPerPoint, getLatitudeScale } from '../map/camera';
 import type { ShapeKind } from '../map/shapes';
@@ -38,15 +38,10 @@ const TARGET_CLASSES: Record<ShapeKind | 'smallShape', TargetClass> = {
 };
 
 /** About 500 m. The centre of a larger polygon can be far from the site that the user means. */
-const MAX_CENTRED_SIZE_DEGREES = 0.005;
+const MAX_SITE_SIZE_DEGREES = 0.005;
+const SAME_SITE_DISTANCE_M = 30;
 const OUTLINE_TOLERANCE_TO_SIZE_RATIO = 0.005;
 const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
-
-export interface PartHit {
-  /** The position in the `indexes` that were searched. */
-  layerPosition: number;
-  partIndex: number;
-}
 
 interface Candidate {
   partIndex: number;
@@ -108,17 +103,23 @@ function listCandidates(index: LayerIndex, tap: Coordinates, zoom: number): Cand
   return candidates;
 }
 
-/** Returns the smallest part under the finger, across `indexes`. */
-export function findTappedPart(
-  indexes: LayerIndex[],
+/** Returns the smallest part under the finger, across the layers of `sources`. */
+export function findTappedPart<Source extends { index: LayerIndex }>(
+  sources: Source[],
   tap: Coordinates,
   zoom: number,
-): PartHit | null {
-  const candidates = indexes.flatMap((index, layerPosition) =>
-    listCandidates(index, tap, zoom).map((candidate) => ({ ...candidate, layerPosition })),
+): { source: Source; partIndex: number } | undefined {
+  const candidates = sources.flatMap((source) =>
+    listCandidates(source.index, tap, zoom).map((candidate) => ({ ...candidate, source })),
   );
-  const [winner] = sortBy(candidates, ['priority', 'distance', 'area']);
-  return winner ? { layerPosition: winner.layerPosition, partIndex: winner.partIndex } : null;
+  return sortBy(candidates, ['priority', 'distance', 'area'])[0];
+}
+
+function isSiteSizedPolygon(index: LayerIndex, partIndex: number): boolean {
+  return (
+    getPartKind(index, partIndex) === 'polygon' &&
+    getPartSize(index, partIndex) <= MAX_SITE_SIZE_DEGREES
+  );
 }
 
 /** Returns where a survey of the part goes: on a point, inside a small polygon, else at `tap`. */
@@ -127,15 +128,33 @@ export function getSitePosition(
   partIndex: number,
   tap: Coordinates,
 ): Coordinates {
-  const kind = getPartKind(index, partIndex);
-  const size = getPartSize(index, partIndex);
-  if (kind === 'point') {
+  if (getPartKind(index, partIndex) === 'point') {
     const pathIndex = getChildRange(index.partStarts, partIndex).start;
     return getPosition(index, getChildRange(index.pathStarts, pathIndex).start);
   }
-  if (kind === 'polygon' && size <= MAX_CENTRED_SIZE_DEGREES) {
-    const [lon, lat] = polylabel(getRings(index, partIndex), size / 20);
+  if (isSiteSizedPolygon(index, partIndex)) {
+    const precision = getPartSize(index, partIndex) * OUTLINE_TOLERANCE_TO_SIZE_RATIO;
+    const [lon, lat] = polylabel(getRings(index, partIndex), precision);
     return { lat, lon };
   }
   return tap;
+}
+
+/** Counts the `sites` inside a small polygon, or else those close to `sitePosition`. */
+export function countSitesAtPart(
+  index: LayerIndex,
+  partIndex: number,
+  sitePosition: Coordinates,
+  sites: Coordinates[],
+): number {
+  const nearbySites = sites.filter(
+    ({ lat, lon }) =>
+      Math.abs(lat - sitePosition.lat) <= MAX_SITE_SIZE_DEGREES &&
+      Math.abs(lon - sitePosition.lon) <= MAX_SITE_SIZE_DEGREES,
+  );
+  return nearbySites.filter((site) =>
+    isSiteSizedPolygon(index, partIndex)
+      ? findContainingParts(index, site).includes(partIndex)
+      : getDistanceM(site, sitePosition) <= SAME_SITE_DISTANCE_M,
+  ).length;
 }

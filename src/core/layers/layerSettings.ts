@@ -48,7 +48,10 @@ export function getDefaultLayerSettings(
     LAYER_COLORS,
     ({ hex }) => existingLayers.filter((layer) => layer.style.color === hex).length,
   );
-  return { name: upperFirst(baseName).slice(0, MAX_NAME_LENGTH) || 'New layer', color: (color ?? LAYER_COLORS[0]).hex };
+  return {
+    name: upperFirst(baseName).slice(0, MAX_NAME_LENGTH) || 'New layer',
+    color: (color ?? LAYER_COLORS[0]).hex,
+  };
 }
 
 export function getLayerSettings({ name, style, labelProperty, formIds }: Layer): LayerSettings {

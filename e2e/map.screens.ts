@@ -1,0 +1,63 @@
+import { MapPage } from './pages/mapPage';
+import { test } from './support/screenFixtures';
+
+test('the map and its layers', async ({ app, page, captureScreen }) => {
+  const mapPage = new MapPage(app);
+  await app.signInAs('surveyor');
+  await app.getButton(/^Download now/).waitFor();
+  await captureScreen('layers-prompt');
+  await app.openTab('Map');
+  await app.pressButton('Map layers');
+  await captureScreen('map-layers-not-downloaded');
+
+  await app.pressButton('Downloads');
+  await captureScreen('layers-downloads');
+  await page.route('**/geojson', () => undefined);
+  await app.pressButton('Download all');
+  await captureScreen('layers-downloads-in-progress');
+  await page.route('**/geojson', (route) => route.abort());
+  await app.getButton('Cancel download of Fire extent').first().click();
+  await app.setOffline(true);
+  await captureScreen('layers-downloads-failed-offline');
+  await page.unrouteAll();
+  await app.setOffline(false);
+  await app.pressButton('Download all');
+  await app.getText(/^Nothing to download/).waitFor();
+  await captureScreen('layers-downloads-ready');
+  await app.getButton('Remove Fire extent').first().click();
+  await captureScreen('layers-downloads-remove');
+  await app.pressButton('Cancel');
+  await app.pressButton('Go back');
+
+  await app.pressButton('Pan to Fire extent');
+  await captureScreen('map-layers');
+  await app.pressButton('Close map panel');
+  await captureScreen('map');
+  await app.setOffline(true);
+  await mapPage.recenterMap();
+  await mapPage.tapMap(60, -50);
+  await app.getButton('Start survey here').waitFor();
+  await captureScreen('map-feature');
+  await app.pressButton('Base map');
+  await captureScreen('map-base-map');
+});
+
+test.describe('without location permission', () => {
+  test.use({ permissions: [] });
+
+  test('an empty project', async ({ app, page, server, captureScreen }) => {
+    await app.registerWithInvite(await server.createProject('Stony Ridge fire'));
+    await app.openTab('Map');
+    await app.getButton('Allow location').waitFor();
+    await captureScreen('map-location-denied');
+    await app.pressButton('Map layers');
+    await captureScreen('map-layers-empty');
+    await app.pressButton('Downloads');
+    await captureScreen('layers-downloads-empty');
+
+    await page.evaluate(() => localStorage.setItem('hasMapsKey', 'false'));
+    await page.reload();
+    await app.openTab('Map');
+    await captureScreen('map-no-key');
+  });
+});
