@@ -8,6 +8,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     PAYLOAD_TOO_LARGE = auto()
+    BODY_TIMEOUT = auto()
     HTTPS_REQUIRED = auto()
     DATABASE_UNAVAILABLE = auto()
     STORAGE_UNAVAILABLE = auto()

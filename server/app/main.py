@@ -1,3 +1,4 @@
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -7,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from app.attachments.router import router as attachments_router
 from app.auth.router import router as auth_router
+from app.body_limit import BodyLimitMiddleware
 from app.database import open_database
 from app.error_handlers import register_error_handlers
 from app.errors import ErrorBody
@@ -17,7 +19,6 @@ from app.invites.router import router as invites_router
 from app.layers.router import router as layers_router
 from app.middleware import (
     HSTS_HEADER,
-    BodyLimitMiddleware,
     DefaultHeadersMiddleware,
     RequestLogMiddleware,
     RequireHttpsMiddleware,
@@ -100,4 +101,6 @@ def create_app() -> FastAPI:
     api = build_api(Settings())
     api.add_middleware(DefaultHeadersMiddleware, headers={"Strict-Transport-Security": HSTS_HEADER})
     api.add_middleware(RequireHttpsMiddleware)
+    # Without this, each full collection during a large pull rescans every imported module.
+    gc.freeze()
     return api

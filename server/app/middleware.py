@@ -9,8 +9,6 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from app.error_codes import ErrorCode
 from app.error_handlers import build_error_response
-from app.errors import ApiError
-from app.limits import MAX_JSON_BODY_BYTES
 
 logger = logging.getLogger("app.requests")
 
@@ -59,42 +57,6 @@ class RequestLogMiddleware:
                 status_code,
                 (time.perf_counter() - start_time) * 1000,
             )
-
-
-@dataclass
-class BodyLimitMiddleware:
-    """Stops reading a body at `request.state.max_body_bytes`, which `read_upload` raises.
-
-    Starlette's own limit answers in plain text, without the error code that the app needs.
-    """
-
-    app: ASGIApp
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        request = Request(scope)
-        request.state.max_body_bytes = MAX_JSON_BODY_BYTES
-        declared_bytes = int(request.headers.get("Content-Length", 0))
-        received_bytes = 0
-
-        def check_size(body_bytes: int) -> None:
-            max_body_bytes = request.state.max_body_bytes
-            if body_bytes > max_body_bytes:
-                detail = f"body bytes={body_bytes} exceeds max_body_bytes={max_body_bytes}"
-                raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, detail)
-
-        async def receive_within_limit() -> Message:
-            nonlocal received_bytes
-            check_size(declared_bytes)
-            message = await receive()
-            received_bytes += len(message.get("body", b""))
-            check_size(received_bytes)
-            return message
-
-        await self.app(scope, receive_within_limit, send)
 
 
 @dataclass

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Any
@@ -97,7 +98,7 @@ class FormTemplate(Schema):
     steps: list[FormStep]
 
 
-def parse_steps(stored_steps: list[dict[str, Any]]) -> list[FormStep]:
+def parse_steps(stored_steps: Iterable[dict[str, Any]]) -> list[FormStep]:
     return [FormStep.model_validate(step) for step in stored_steps]
 
 

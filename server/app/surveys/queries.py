@@ -1,11 +1,11 @@
-"""Reads surveys as plain rows and dictionaries. A model per row would dominate a pull."""
+"""Reads surveys as dictionaries with ids as text. Objects for each row would dominate a pull."""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import Text, bindparam
 from sqlalchemy.orm import aliased
-from sqlmodel import col, select
+from sqlmodel import cast, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -22,7 +22,7 @@ Reviewer = aliased(UserRecord)
 IS_CURRENT_SUBMISSION = col(SubmissionRecord.id) == SurveyRecord.submission_id
 
 SUBMISSION_COLUMNS = {
-    "submissionId": col(SubmissionRecord.id),
+    "submissionId": cast(SubmissionRecord.id, Text),
     "formVersion": col(SubmissionRecord.form_version),
     "siteLabel": col(SubmissionRecord.site_label),
     "location": col(SubmissionRecord.location),
@@ -39,13 +39,13 @@ REJECTION_COLUMNS = {
     "rejectedByName": col(Reviewer.name),
 }
 SURVEY_COLUMNS = {
-    "id": col(SurveyRecord.id),
-    "projectId": col(SurveyRecord.project_id),
-    "formId": col(SurveyRecord.form_id),
-    "authorId": col(SurveyRecord.author_id),
+    "id": cast(SurveyRecord.id, Text),
+    "projectId": cast(SurveyRecord.project_id, Text),
+    "formId": cast(SurveyRecord.form_id, Text),
+    "authorId": cast(SurveyRecord.author_id, Text),
     "authorName": col(UserRecord.name),
     "status": col(SurveyRecord.status),
-    "missingAttachmentIds": col(SurveyRecord.missing_attachment_ids),
+    "missingAttachmentIds": func.to_json(SurveyRecord.missing_attachment_ids),
     "changeNumber": col(SurveyRecord.change_number),
 }
 
@@ -76,9 +76,8 @@ async def fetch_rows(
     return [dict(zip(keys, row, strict=True)) for row in result.all()]
 
 
-def build_submission_json(row: JsonObject, missing_attachment_ids: list[UUID]) -> JsonObject:
+def build_submission_json(row: JsonObject, missing_ids: list[str]) -> JsonObject:
     """Complete a row of `_select_submissions`, in place, to the shape of `HistoryEntry`."""
-    missing_ids = {str(attachment_id) for attachment_id in missing_attachment_ids}
     for entry in row["attachments"]:
         entry["remoteUrl"] = None if entry["id"] in missing_ids else get_remote_url(entry["id"])
     rejection = {key: row.pop(key) for key in REJECTION_COLUMNS}
@@ -108,7 +107,7 @@ async def list_history(session: AsyncSession, survey_id: UUID) -> list[HistoryEn
     )
     missing_ids = list(
         await session.exec(
-            select(AttachmentRecord.id).where(
+            select(cast(AttachmentRecord.id, Text)).where(
                 AttachmentRecord.survey_id == survey_id, col(AttachmentRecord.stored_at).is_(None)
             )
         )

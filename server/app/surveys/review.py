@@ -51,7 +51,7 @@ async def search_surveys(session: AsyncSession, project_id: UUID, query: ReviewQ
 
 
 def _format_cursor(survey: JsonObject) -> str:
-    return f"{(survey['receivedAt'] - EPOCH) // MICROSECOND}_{survey['id'].hex}"
+    return f"{(survey['receivedAt'] - EPOCH) // MICROSECOND}_{UUID(survey['id']).hex}"
 
 
 def _parse_cursor(cursor: str) -> tuple[datetime, UUID]:
