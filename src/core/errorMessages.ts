@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Record<AppErrorCode, string> = {
 
   no_connection: 'No connection. Check your signal and try again.',
   timeout: 'The server took too long to answer. Check your signal and try again.',
+  body_timeout: 'The upload stalled. Check your signal and try again.',
   invalid_response: 'This network didn’t reach the server. If it’s Wi-Fi, you may need to log in.',
   cancelled: 'That was cancelled.',
   storage_full: 'This phone’s storage is full. Free up some space and try again.',

@@ -1,15 +1,9 @@
-import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraPermission, QrCameraProps, QrScanner } from '../qrScanner';
-
-function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
-  if (granted) {
-    return 'granted';
-  }
-  return canAskAgain ? 'denied' : 'blocked';
-}
+import type { QrCameraProps, QrScanner } from '../qrScanner';
+import { convertCameraPermission } from './cameraPermission';
 
 function QrCamera({ isTorchOn, onScan, onError }: QrCameraProps): ReactElement {
   return (
@@ -25,7 +19,8 @@ function QrCamera({ isTorchOn, onScan, onError }: QrCameraProps): ReactElement {
 }
 
 export const qrScanner: QrScanner = {
-  getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
-  requestPermission: async () => convertPermission(await Camera.requestCameraPermissionsAsync()),
+  getPermission: async () => convertCameraPermission(await Camera.getCameraPermissionsAsync()),
+  requestPermission: async () =>
+    convertCameraPermission(await Camera.requestCameraPermissionsAsync()),
   Camera: QrCamera,
 };
