@@ -29,8 +29,8 @@ export function ShareReportButton({ surveyId, siteLabel }: ShareReportButtonProp
 
   return (
     <Button
-      icon="file-pdf-box"
-      label="Share report"
+      icon="share-variant"
+      label="PDF report"
       isLoading={share.isPending}
       // A callback passed to `mutate` is skipped after the unmount that cancels the download.
       onPress={() => share.mutate(undefined, { onError: showError })}

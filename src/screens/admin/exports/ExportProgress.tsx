@@ -1,5 +1,4 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar, ScreenBody } from '../../../components/layout';
@@ -12,6 +11,7 @@ import {
   StateMessage,
 } from '../../../components/ui';
 import { formatBytes } from '../../../core/formatting/quantities';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 
 // The size is an estimate, so only the end of the download completes the bar.
 const MAX_ESTIMATED_FRACTION = 0.99;
@@ -27,12 +27,9 @@ export function ExportProgress({
   estimatedBytes,
   onCancel,
 }: ExportProgressProps): ReactElement {
-  const navigation = useNavigation();
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const { isConfirming, cancelLeaving, leaveScreen } = useLeaveConfirmation(true);
   const totalBytes = Math.max(receivedBytes, estimatedBytes);
   const fraction = Math.min(receivedBytes / totalBytes, MAX_ESTIMATED_FRACTION);
-
-  usePreventRemove(true, ({ data }) => setExitAction(data.action));
 
   return (
     <>
@@ -54,15 +51,15 @@ export function ExportProgress({
         </Card>
       </ScreenBody>
       <ActionBar primary={<Button variant="outlined" label="Cancel export" onPress={onCancel} />} />
-      {exitAction && (
+      {isConfirming && (
         <ConfirmDialog
           title="Stop this export?"
           message="It hasn’t finished downloading. You can start it again later."
           confirmLabel="Stop export"
           cancelLabel="Keep going"
           isDestructive
-          onConfirm={() => navigation.dispatch(exitAction)}
-          onCancel={() => setExitAction(null)}
+          onConfirm={leaveScreen}
+          onCancel={cancelLeaving}
         />
       )}
     </>

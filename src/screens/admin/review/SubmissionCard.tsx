@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Survey } from '../../../api/types';
+import { MapCard } from '../../../components/map/MapCard';
 import { SiteMap } from '../../../components/map/SiteMap';
 import { SURVEY_STATUS_APPEARANCE } from '../../../components/surveyStatus';
-import { Card, InitialsAvatar } from '../../../components/ui';
+import { InitialsAvatar } from '../../../components/ui';
 import { formatDayAndTime } from '../../../core/formatting/dates';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { radius } from '../../../theme';
 import { RecordSummary } from '../components/RecordCard';
 
 const MAP_HEIGHT = 150;
@@ -20,20 +19,15 @@ interface SubmissionCardProps {
 export function SubmissionCard({ survey }: SubmissionCardProps): ReactElement {
   const now = useCurrentTime();
   return (
-    <Card>
+    <MapCard
+      map={<SiteMap location={survey.location} status={survey.status} height={MAP_HEIGHT} />}
+    >
       <RecordSummary
         leading={<InitialsAvatar name={survey.authorName} />}
         title={survey.authorName}
         chip={SURVEY_STATUS_APPEARANCE[survey.status]}
         details={[`Received ${formatDayAndTime(survey.receivedAt, now)}`]}
       />
-      <View style={styles.map}>
-        <SiteMap location={survey.location} status={survey.status} height={MAP_HEIGHT} />
-      </View>
-    </Card>
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { borderRadius: radius.input, overflow: 'hidden' },
-});
