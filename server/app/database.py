@@ -43,6 +43,7 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         build_driver_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         json_serializer=orjson.dumps,

@@ -79,6 +79,8 @@ def _build_filters(query: ReviewQuery) -> list[ColumnElement[bool]]:
         filters.append(col(SurveyRecord.submitted_at) >= query.submitted_from)
     if query.submitted_before is not None:
         filters.append(col(SurveyRecord.submitted_at) < query.submitted_before)
+    if query.received_from is not None:
+        filters.append(col(SurveyRecord.received_at) >= query.received_from)
     if query.field_id is not None:
         # JSONB's ? matches both a string equal to the option and an array that contains it.
         answer = col(SubmissionRecord.answers)[query.field_id]

@@ -103,6 +103,7 @@ class ReviewQuery(Schema):
     author_id: UUID | None = None
     submitted_from: Timestamp | None = None
     submitted_before: Timestamp | None = None
+    received_from: Timestamp | None = None
     field_id: ElementId | None = None
     option: Label | None = None
     cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,17}_[0-9a-f]{32}$")

@@ -1,6 +1,7 @@
 """Schemathesis generates valid and invalid requests for every operation in openapi.json."""
 
 import os
+import re
 
 import pytest
 import requests
@@ -14,6 +15,7 @@ from app.openapi import OPENAPI_PATH
 from tests.support.scenario import create_resource_ids
 
 EXAMPLES_PER_OPERATION = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))
+UUID_PATTERN = re.compile("[0-9a-f-]{36}")
 BODY_KEYS_BY_PARAMETER = {
     "project_id": "projectId",
     "form_id": "formId",
@@ -38,8 +40,11 @@ def http_session():
 
 
 def substitute_ids(case, resource_ids):
-    """Generated ids name nothing, which would end almost every request at a 404."""
-    case.path_parameters = {name: resource_ids[name] for name in case.path_parameters}
+    """Well-formed generated ids name nothing, which would end most requests at a 404."""
+    case.path_parameters = {
+        name: resource_ids[name] if UUID_PATTERN.fullmatch(str(value)) else value
+        for name, value in case.path_parameters.items()
+    }
     if isinstance(case.body, dict):
         case.body |= {
             key: resource_ids[name]

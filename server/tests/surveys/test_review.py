@@ -80,6 +80,13 @@ def test_filter_by_author(client, admin):
 
 
 @pytest.mark.usefixtures("_surveys")
+def test_filter_by_time_received(client, admin, form):
+    survey = create_survey(client, admin, form, siteLabel="Late", submittedAt="2020-01-01T00:00Z")
+
+    assert list_labels(search(client, admin, receivedFrom=survey["receivedAt"])) == ["Late"]
+
+
+@pytest.mark.usefixtures("_surveys")
 def test_filter_by_form(client, admin):
     other_form = create_form(client, admin)
     create_survey(client, admin, other_form, siteLabel="Farm")
