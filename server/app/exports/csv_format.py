@@ -4,6 +4,7 @@ import re
 from codecs import BOM_UTF8
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
+from functools import lru_cache
 from typing import IO
 
 from app.exports.snapshot import read_batches
@@ -22,7 +23,7 @@ _TEXT_THAT_SPREADSHEETS_CONVERT = re.compile(
 def generate_survey_csv(table: SurveyTable, snapshot: IO[bytes]) -> Iterator[bytes]:
     yield encode_csv_header(table.headers)
     for rows in read_batches(snapshot):
-        yield encode_csv_rows(map(table.build_cells, rows))
+        yield encode_csv_rows(table.build_cells(row, format_csv_time) for row in rows)
 
 
 def encode_csv_header(headers: list[str]) -> bytes:
@@ -32,14 +33,18 @@ def encode_csv_header(headers: list[str]) -> bytes:
 
 def encode_csv_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
     text = io.StringIO()
-    csv.writer(text).writerows(map(_format_cell, cells) for cells in rows)
+    csv.writer(text).writerows(map(_escape_cell, cells) for cells in rows)
     return text.getvalue().encode()
 
 
-def _format_cell(cell: Cell) -> Cell:
-    if isinstance(cell, str):
-        return f"'{cell}" if _TEXT_THAT_SPREADSHEETS_CONVERT.match(cell) else cell
-    if isinstance(cell, datetime):
-        # Excel reads a time with an offset as text, so the zone has its own column.
-        return cell.replace(tzinfo=None).isoformat(" ", "seconds")
+def format_csv_time(time: datetime) -> str:
+    """Omit the offset, with which Excel would read the time as text."""
+    return time.isoformat(" ")[: len("YYYY-MM-DD HH:MM:SS")]
+
+
+# Most cells repeat a few options.
+@lru_cache(maxsize=1024, typed=True)
+def _escape_cell(cell: Cell) -> Cell:
+    if isinstance(cell, str) and _TEXT_THAT_SPREADSHEETS_CONVERT.match(cell):
+        return f"'{cell}"
     return cell

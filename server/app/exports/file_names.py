@@ -1,5 +1,6 @@
 """File names made from users' text, valid on Windows, macOS and Linux."""
 
+from functools import lru_cache
 from urllib.parse import quote
 
 from pathvalidate import sanitize_filename
@@ -8,6 +9,8 @@ from pathvalidate import sanitize_filename
 MAX_NAME_BYTES = 70
 
 
+# A ZIP repeats each field label for every photo, and sanitising is slow.
+@lru_cache(maxsize=256)
 def sanitize_name(text: str) -> str:
     name = sanitize_filename(text, replacement_text="-", max_len=MAX_NAME_BYTES)
     return name.strip(". ") or "Unnamed"

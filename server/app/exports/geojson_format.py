@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from datetime import datetime
 from typing import IO
 
 import orjson
@@ -20,6 +21,10 @@ def _serialize_feature(table: SurveyTable, row: SurveyRow) -> bytes:
     feature = {
         "type": "Feature",
         "geometry": {"type": "Point", "coordinates": [row.location["lon"], row.location["lat"]]},
-        "properties": dict(zip(table.headers, table.build_cells(row), strict=True)),
+        "properties": dict(zip(table.headers, table.build_cells(row, _format_time), strict=True)),
     }
-    return orjson.dumps(feature, option=orjson.OPT_OMIT_MICROSECONDS)
+    return orjson.dumps(feature)
+
+
+def _format_time(time: datetime) -> str:
+    return time.isoformat(timespec="seconds")

@@ -84,7 +84,8 @@ async def create_snapshot(session: AsyncSession, rows: SelectOfScalar[str]) -> I
     return snapshot
 
 
-def read_batches(snapshot: IO[bytes]) -> Iterator[list[SurveyRow]]:
+def read_batches(snapshot: IO[bytes]) -> Iterator[Iterator[SurveyRow]]:
+    """Rows are parsed lazily, because a batch of live rows triggers full garbage collections."""
     snapshot.seek(0)
     while lines := list(islice(snapshot, BATCH_SIZE)):
-        yield [SurveyRow(*orjson.loads(line)) for line in lines]
+        yield map(SurveyRow._make, map(orjson.loads, lines))

@@ -1,13 +1,13 @@
 """The columns and cell values that the CSV and GeoJSON exports share."""
 
-from collections import Counter
+from collections.abc import Callable
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from app.exports.snapshot import SurveyRow
 from app.forms.schemas import ATTACHMENT_TYPES, FieldType, FormField
 
-Cell = str | int | float | datetime | None
+Cell = str | int | float | None
 
 LEADING_HEADERS = ["Site", "Status", "Author", "Submitted", "Latitude", "Longitude", "Accuracy (m)"]
 TRAILING_HEADERS = [
@@ -40,20 +40,20 @@ class SurveyTable:
         ]
         self._labels_by_key = labels_by_key
 
-    def build_cells(self, row: SurveyRow) -> list[Cell]:
+    def build_cells(self, row: SurveyRow, format_time: Callable[[datetime], str]) -> list[Cell]:
         return [
             row.site_label,
             row.status.capitalize(),
             row.author_name,
-            self._convert_time(row.submitted_at),
+            format_time(self._convert_time(row.submitted_at)),
             row.location["lat"],
             row.location["lon"],
             row.location["accuracyM"],
             *map(_flatten_answers(row).get, self._labels_by_key),
             row.rejection_reason,
             len(row.missing_attachment_ids),
-            self._convert_time(row.created_at),
-            self._convert_time(row.received_at),
+            format_time(self._convert_time(row.created_at)),
+            format_time(self._convert_time(row.received_at)),
             self.time_zone.key,
             row.form_version,
             row.id,
@@ -90,8 +90,8 @@ def _flatten_answers(row: SurveyRow) -> dict[str, Cell]:
             cells.update({f"{field_id}/{member}": value for member, value in answer.items()})
         elif isinstance(answer, float) and answer.is_integer() and abs(answer) < 2**53:
             cells[field_id] = int(answer)
-    for field_id, attachment_count in Counter(row.attachment_field_ids).items():
-        cells[f"{field_id}/count"] = f"{attachment_count} attached"
+    for field_id in set(row.attachment_field_ids):
+        cells[f"{field_id}/count"] = f"{row.attachment_field_ids.count(field_id)} attached"
     return cells
 
 

@@ -11,7 +11,12 @@ from stream_zip import ZIP_32, ZIP_AUTO, MemberFile, stream_zip
 
 from app.attachments.models import get_attachment_key
 from app.attachments.schemas import AttachmentKind, ManifestEntry
-from app.exports.csv_format import encode_csv_header, encode_csv_rows, generate_survey_csv
+from app.exports.csv_format import (
+    encode_csv_header,
+    encode_csv_rows,
+    format_csv_time,
+    generate_survey_csv,
+)
 from app.exports.evidence import get_capture_time, get_distance_from_site_m
 from app.exports.file_names import sanitize_name
 from app.exports.geojson_format import generate_survey_geojson
@@ -111,7 +116,7 @@ def _build_manifest_cells(
         row.site_label,
         table.get_attachment_label(entry.field_id),
         entry.caption,
-        capture_time,
+        format_csv_time(capture_time) if capture_time else None,
         table.time_zone.key if capture_time and capture_time.tzinfo else None,
         entry.lat,
         entry.lon,

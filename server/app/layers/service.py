@@ -7,7 +7,7 @@ from fastapi import UploadFile
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.child_process import TIMEOUT_SECONDS, run_module
+from app.child_process import run_module
 from app.database import get_utc_now, release_connection
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
@@ -18,6 +18,8 @@ from app.layers.models import FormLayerRecord, LayerRecord, get_layer_file_key
 from app.layers.schemas import Layer, LayerCreate, LayerStyle, LayerUpdate
 from app.projects.models import ProjectRecord
 from app.storage import Storage
+
+IMPORT_TIMEOUT_SECONDS = 50
 
 
 async def list_layers(session: AsyncSession, project_id: UUID) -> list[Layer]:
@@ -32,11 +34,15 @@ async def list_layers(session: AsyncSession, project_id: UUID) -> list[Layer]:
 async def import_layer_file(session: AsyncSession, project_id: UUID, file: UploadFile) -> LayerFile:
     project = await session.get_one(ProjectRecord, project_id)
     await release_connection(session)
-    content = await file.read()
     try:
-        output = await run_module("app.layers.importer", content, *map(str, project.extent))
+        output = await run_module(
+            "app.layers.importer",
+            *map(str, project.extent),
+            timeout_seconds=IMPORT_TIMEOUT_SECONDS,
+            stdin=file.file,
+        )
     except TimeoutError as error:
-        detail = f"the import exceeded timeout_seconds={TIMEOUT_SECONDS}"
+        detail = f"the import exceeded timeout_seconds={IMPORT_TIMEOUT_SECONDS}"
         raise ApiError(422, ErrorCode.LAYER_TOO_COMPLEX, detail) from error
     result: LayerFile | InvalidLayerError = pickle.loads(output)
     if isinstance(result, InvalidLayerError):

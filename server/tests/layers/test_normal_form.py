@@ -102,6 +102,10 @@ def test_quoted_numbers_are_read_as_coordinates():
     assert import_geometry(build_geometry("Point", ["150.177", "-35.712"])) == POINT
 
 
+def test_type_names_are_read_in_any_case():
+    assert import_geometry({"type": "feature", "geometry": POINT | {"type": "POINT"}}) == POINT
+
+
 def test_unclosed_ring_is_closed():
     assert import_geometry(build_geometry("Polygon", [build_square(150, -36, 1)[:-1]])) == POLYGON
 

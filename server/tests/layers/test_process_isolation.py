@@ -7,4 +7,4 @@ def test_worker_loads_no_geometry_or_typesetting_library(pytestconfig):
 
     module_names = subprocess.check_output(command, cwd=pytestconfig.rootpath, text=True).split()
 
-    assert {"shapely", "pyproj", "typst"}.isdisjoint(module_names)
+    assert {"numpy", "shapely", "pyproj", "typst"}.isdisjoint(module_names)

@@ -101,7 +101,7 @@ def test_refused_upload_creates_no_layer(client, admin):
 
 
 def test_import_timeout_is_refused_as_too_complex(client, admin, monkeypatch):
-    monkeypatch.setattr("app.child_process.TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr("app.layers.service.IMPORT_TIMEOUT_SECONDS", 0)
 
     assert get_error(upload_layer(client, admin, PARCEL)) == (422, "layer_too_complex")
 

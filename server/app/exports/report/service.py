@@ -16,6 +16,8 @@ from app.projects.models import ProjectRecord
 from app.storage import Storage
 from app.surveys.queries import get_survey, list_history
 
+RENDER_TIMEOUT_SECONDS = 300
+
 
 class PdfResponse(StreamingResponse):
     media_type = "application/pdf"
@@ -33,7 +35,11 @@ async def render_report(
     report = build_report(survey, history, form, project.name, storage, time_zone)
     headers = build_download_headers(survey.site_label, " site report.pdf")
     async with anyio.TemporaryDirectory[str]() as working_directory:
-        await run_module("app.exports.report", report.model_dump_json().encode(), working_directory)
+        data_path = anyio.Path(working_directory, "report.json")
+        await data_path.write_bytes(report.model_dump_json().encode())
+        await run_module(
+            "app.exports.report", working_directory, timeout_seconds=RENDER_TIMEOUT_SECONDS
+        )
         # The open file stays readable after its directory is deleted.
         return _open_response(Path(working_directory, "report.pdf"), headers)
 

@@ -23,7 +23,7 @@
   paper: "a4",
   margin: (x: 18mm, top: 20mm, bottom: 22mm),
   header: context if counter(page).get().first() > 1 {
-    text(size: 7.5pt, fill: secondary, report.siteLabel + " · " + report.formName)
+    text(size: 7.5pt, fill: secondary, report.siteLabel)
   },
   footer: context {
     set text(size: 7.5pt, fill: secondary)
@@ -38,6 +38,8 @@
 )
 #show heading: set block(above: 20pt, below: 6pt)
 #show heading: set text(size: 12pt, weight: 600, fill: primary)
+// Typst gives a tab no width.
+#show "\t": " "
 // A word wider than its column, such as a pasted link, would otherwise run off the page.
 #show regex("\S{28,}"): word => word.text.clusters().map(box).join()
 
@@ -64,19 +66,24 @@
   },
 )
 
-#let render-photo(photo) = block(breakable: false, {
-  block(width: 100%, height: 63mm, radius: 5pt, clip: true, fill: muted-surface, below: 8pt, {
+#let render-photo(photo) = block(above: 10pt, below: 12pt, breakable: false, grid(
+  columns: (101mm, 1fr),
+  column-gutter: 6mm,
+  block(width: 100%, height: 75.75mm, radius: 5pt, clip: true, fill: muted-surface, {
     if photo.imagePath == none {
       align(center + horizon, text(fill: secondary, photo.placeholder))
     } else {
       image(photo.imagePath, width: 100%, height: 100%, fit: "contain", alt: photo.title)
     }
-  })
-  par(text(weight: 600, photo.title))
-  if photo.caption != none { par(photo.caption) }
-  for detail in photo.details { par(render-note(detail)) }
-  if photo.warning != none { render-chip(photo.warning, tones.warning) }
-})
+  }),
+  pad(top: 3pt, {
+    par(text(weight: 600, photo.title))
+    if photo.caption != none { par(photo.caption.split().join(" ")) }
+    v(4pt)
+    for detail in photo.details { par(render-note(detail)) }
+    if photo.warning != none { render-chip(photo.warning, tones.warning) }
+  }),
+))
 
 #block(width: 100%, fill: slate, radius: 7pt, inset: 16pt, below: 14pt, {
   set text(fill: white)
@@ -133,13 +140,7 @@
 
 #if report.photos.len() > 0 {
   heading[Photo evidence]
-  for pair in report.photos.chunks(2) {
-    block(above: 10pt, below: 16pt, breakable: false, grid(
-      columns: (1fr, 1fr),
-      column-gutter: 6mm,
-      ..pair.map(render-photo),
-    ))
-  }
+  for photo in report.photos { render-photo(photo) }
 }
 
 #heading[History]

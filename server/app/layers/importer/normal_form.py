@@ -3,17 +3,19 @@
 import gzip
 import hashlib
 from collections import defaultdict
+from collections.abc import Iterator
 from itertools import pairwise
 from typing import Any
 
 import numpy as np
+import orjson
 import shapely
 from pydantic_core import PydanticSerializationError, to_json
 
 from app.error_codes import ErrorCode
 from app.layers.importer.geometry import Parts, build_parts
 from app.layers.importer.parsing import JsonObject, SourceFeature, parse_features
-from app.layers.importer.projection import DECIMAL_PLACES
+from app.layers.importer.projection import DECIMAL_PLACES, Coordinates
 from app.layers.importer.protocol import (
     BoundingBox,
     GeometryKind,
@@ -51,12 +53,11 @@ def convert_to_normal_form(content: bytes, project_extent: BoundingBox) -> Layer
         for index, geometry in _build_geometries(parts).items():
             geometries_by_feature[index].append(geometry)
     drawable_indexes = sorted(geometries_by_feature)
-    lines = [
+    normal_form = _join_lines(
         _serialize_feature(features[index], geometry)
         for index in drawable_indexes
         for geometry in geometries_by_feature[index]
-    ]
-    normal_form = HEADER + FEATURE_SEPARATOR.join(lines) + FOOTER
+    )
     metadata = LayerFileMetadata(
         byte_count=len(normal_form),
         sha256=hashlib.sha256(normal_form).hexdigest(),
@@ -65,7 +66,7 @@ def convert_to_normal_form(content: bytes, project_extent: BoundingBox) -> Layer
             dict.fromkeys(name for index in drawable_indexes for name in features[index].properties)
         ),
         geometry_kind=_get_geometry_kind(all_parts),
-        feature_count=len(lines),
+        feature_count=sum(map(len, geometries_by_feature.values())),
         skipped_feature_count=len(features) - len(drawable_indexes),
     )
     return LayerFile(metadata, gzip.compress(normal_form, COMPRESSION_LEVEL))
@@ -98,7 +99,7 @@ def _check_axis_order(bbox: BoundingBox, project_extent: BoundingBox) -> None:
 def _build_geometries(parts: Parts) -> dict[int, JsonObject]:
     """Return one GeoJSON geometry per source feature index."""
     _, coordinates, offset_levels = shapely.to_ragged_array(parts.geometries)
-    nested_coordinates: list[Any] = coordinates.round(DECIMAL_PLACES).tolist()
+    nested_coordinates: Coordinates | list[Any] = coordinates.round(DECIMAL_PLACES)
     for offsets in offset_levels:
         nested_coordinates = [
             nested_coordinates[start:end] for start, end in pairwise(offsets.tolist())
@@ -119,12 +120,27 @@ def _build_geometry(part_type: str, members: list[Any]) -> JsonObject:
     return {"type": f"Multi{part_type}", "coordinates": members}
 
 
+def _join_lines(lines: Iterator[bytes]) -> bytearray:
+    """Append line by line, because each result of orjson keeps a buffer of several kilobytes."""
+    content = bytearray(HEADER + next(lines))
+    for line in lines:
+        content += FEATURE_SEPARATOR + line
+    content += FOOTER
+    return content
+
+
 def _serialize_feature(source: SourceFeature, geometry: JsonObject) -> bytes:
-    feature: JsonObject = {"type": "Feature", "geometry": geometry, "properties": source.properties}
+    properties = _serialize_source_value(source.properties)
+    feature = {"type": "Feature", "geometry": geometry, "properties": properties}
     if isinstance(source.id, str | int | float):
-        feature["id"] = source.id
+        feature["id"] = _serialize_source_value(source.id)
+    return orjson.dumps(feature, option=orjson.OPT_SERIALIZE_NUMPY)
+
+
+def _serialize_source_value(value: object) -> orjson.Fragment:
+    """orjson can write neither ASCII escapes nor integers of more than 64 bits."""
     try:
-        return to_json(feature, ensure_ascii=True, inf_nan_mode="null")
+        return orjson.Fragment(to_json(value, ensure_ascii=True, inf_nan_mode="null"))
     except PydanticSerializationError as error:
         raise InvalidLayerError(
             ErrorCode.LAYER_MALFORMED_JSON, f"invalid properties: {error}"

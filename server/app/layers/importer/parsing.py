@@ -58,20 +58,25 @@ def _classify_syntax_error(content: bytes, error: Exception) -> ErrorCode:
 
 
 def _get_feature_members(document: JsonObject) -> list[Any]:
-    root_type = document.get("type")
-    if root_type == "Topology":
+    root_type = _get_type(document)
+    if root_type == "topology":
         raise InvalidLayerError(ErrorCode.LAYER_TOPOJSON, "root type=Topology is TopoJSON")
     members = document.get("features")
     first_member = members[0] if isinstance(members, list) and members else None
-    if root_type != "FeatureCollection" and any(map(_has_esri_members, [document, first_member])):
+    if root_type != "featurecollection" and any(map(_has_esri_members, [document, first_member])):
         raise InvalidLayerError(ErrorCode.LAYER_ESRI_JSON, "the file has Esri JSON members")
-    if root_type == "FeatureCollection" and isinstance(members, list):
+    if root_type == "featurecollection" and isinstance(members, list):
         return members
-    if root_type == "Feature" or _is_geometry(document):
+    if root_type == "feature" or _is_geometry(document):
         return [document]
     raise InvalidLayerError(
         ErrorCode.LAYER_NOT_GEOJSON, "the root is not a FeatureCollection, Feature or geometry"
     )
+
+
+def _get_type(member: JsonObject) -> str:
+    """Return the type in lower case. GDAL ignores its case, so such files are in circulation."""
+    return str(member.get("type")).strip().lower()
 
 
 def _has_esri_members(value: object) -> bool:
@@ -100,21 +105,21 @@ def _add_parts(feature: SourceFeature, geometry: JsonObject | None) -> None:
     # PostGIS writes the crs member on each geometry instead of the root.
     feature.crs = geometry.get("crs") or feature.crs
     coordinates = geometry.get("coordinates") or []
-    match geometry.get("type"):
-        case "GeometryCollection":
+    match _get_type(geometry):
+        case "geometrycollection":
             for member in geometry.get("geometries") or []:
                 _add_parts(feature, member)
-        case "Point":
+        case "point":
             feature.points.append(coordinates)
-        case "MultiPoint":
+        case "multipoint":
             feature.points.extend(coordinates)
-        case "LineString":
+        case "linestring":
             feature.lines.append(coordinates)
-        case "MultiLineString":
+        case "multilinestring":
             feature.lines.extend(coordinates)
-        case "Polygon":
+        case "polygon":
             feature.polygons.append(coordinates)
-        case "MultiPolygon":
+        case "multipolygon":
             feature.polygons.extend(coordinates)
         case unknown_type:
             raise ValueError(f"unknown geometry type={unknown_type!r:.80}")
