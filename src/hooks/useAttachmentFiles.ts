@@ -37,7 +37,7 @@ export function useMissingAttachmentIds(attachments: Attachment[]): string[] {
 export function useAttachmentShare(
   attachment: Attachment,
   fileName: string,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, unknown, void> {
   const { attachmentFiles } = useUserServices().attachmentServices;
   return useMutation({
     mutationFn: () => attachmentFiles.shareAttachment(attachment, fileName),

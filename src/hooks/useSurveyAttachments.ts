@@ -12,7 +12,6 @@ const NO_ATTACHMENTS: SurveyAttachments = {
 };
 
 interface SurveyAttachmentsState extends SurveyAttachments {
-  processingCount: number;
   isLoading: boolean;
 }
 
@@ -25,5 +24,5 @@ export function useSurveyAttachments(surveyId: string | null): SurveyAttachments
       surveyId === null ? skipToken : () => attachmentServices.getSurveyAttachments(surveyId),
     topics: ['attachments', 'surveys'],
   });
-  return { ...data, processingCount: data.queuedPhotos.length, isLoading };
+  return { ...data, isLoading };
 }

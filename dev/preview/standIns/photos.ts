@@ -4,6 +4,7 @@ import type { ExifTags } from '../../../src/core/photos/photoMetadata';
 import { photos as nativePhotos } from '../../../src/platform/native/photos';
 import type { PhotoAdapters, PickedPhoto } from '../../../src/platform/photos';
 import { readBlob } from './blobStore';
+import { fileSystem } from './fileSystem';
 
 interface ParsedTags extends ExifTags {
   latitude?: number;
@@ -20,13 +21,17 @@ async function readExifTags(uri: string): Promise<ExifTags> {
   return { ...tags, GPSLatitude: Math.abs(latitude), GPSLongitude: Math.abs(longitude) };
 }
 
-function addExifTags(pickedPhotos: PickedPhoto[]): Promise<PickedPhoto[]> {
-  return Promise.all(pickedPhotos.map(async ({ uri }) => ({ uri, exif: await readExifTags(uri) })));
+/** Copies a photo into the cache directory and adds its tags, as a phone's picker does. */
+async function exportPhoto({ uri }: PickedPhoto): Promise<PickedPhoto> {
+  const copyUri = fileSystem.getCacheUri(`ImagePicker/${crypto.randomUUID()}`);
+  await fileSystem.copyFile(uri, copyUri);
+  return { uri: copyUri, exif: await readExifTags(uri) };
 }
 
-/** In a browser both pickers are file dialogs, which return no EXIF. */
+/** In a browser both pickers are file dialogs, which return temporary URIs and no EXIF. */
 export const photos: PhotoAdapters = {
   ...nativePhotos,
-  launchCamera: async () => addExifTags(await nativePhotos.launchCamera()),
-  launchLibrary: async (maxCount) => addExifTags(await nativePhotos.launchLibrary(maxCount)),
+  launchCamera: async () => Promise.all((await nativePhotos.launchCamera()).map(exportPhoto)),
+  launchLibrary: async (maxCount) =>
+    Promise.all((await nativePhotos.launchLibrary(maxCount)).map(exportPhoto)),
 };

@@ -1,12 +1,11 @@
-import { and, eq, isNull } from 'drizzle-orm';
+// The statements that run for every photo are plain SQL: the query builder is slow without a JIT.
+import { and, eq, sql } from 'drizzle-orm';
 
+import type { FormStep } from '../../api/types';
 import type { FieldReference } from '../../core/attachments/attachment';
 import { AppError } from '../../core/errors';
 import { getAttachmentLimits } from '../../core/surveys/fieldValidation';
 import type { Executor } from '../database';
-import { attachments } from '../tables/attachments';
-import { formVersions } from '../tables/forms';
-import { queuedPhotos } from '../tables/photoQueue';
 import { surveys } from '../tables/surveys';
 
 export async function isDraft(executor: Executor, surveyId: string): Promise<boolean> {
@@ -14,37 +13,41 @@ export async function isDraft(executor: Executor, surveyId: string): Promise<boo
   return (await executor.$count(surveys, condition)) > 0;
 }
 
-/** Returns how many more attachments the field accepts. A photo being processed uses one. */
+/** Sets a draft's edit time. Throws `survey_locked` for any other survey. */
+export async function markDraftEdited(
+  executor: Executor,
+  surveyId: string,
+  updatedAt: string,
+): Promise<void> {
+  const updatedRows = await executor.values(sql`
+    UPDATE surveys SET updated_at = ${updatedAt}
+    WHERE id = ${surveyId} AND status = 'draft' RETURNING id`);
+  if (updatedRows.length === 0) {
+    throw new AppError('survey_locked', `surveyId=${surveyId} is not a draft`);
+  }
+}
+
+/** Returns how many more attachments a draft's field accepts. A queued photo uses one. */
 export async function getRemainingCount(
   executor: Executor,
   { surveyId, fieldId }: FieldReference,
 ): Promise<number> {
-  const [row] = await executor
-    .select({
-      steps: formVersions.steps,
-      attachmentCount: executor.$count(
-        attachments,
-        and(eq(attachments.surveyId, surveyId), eq(attachments.fieldId, fieldId)),
-      ),
-      processingCount: executor.$count(
-        queuedPhotos,
-        and(
-          eq(queuedPhotos.surveyId, surveyId),
-          eq(queuedPhotos.fieldId, fieldId),
-          isNull(queuedPhotos.errorCode),
-        ),
-      ),
-    })
-    .from(formVersions)
-    .innerJoin(
-      surveys,
-      and(eq(surveys.formId, formVersions.formId), eq(surveys.formVersion, formVersions.version)),
-    )
-    .where(eq(surveys.id, surveyId));
-
-  const field = row?.steps.flatMap((step) => step.fields).find(({ id }) => id === fieldId);
-  if (!row || !field) {
-    throw new AppError('not_found', `surveyId=${surveyId} has no fieldId=${fieldId}`);
+  const [row] = await executor.values<[stepsJson: string, usedCount: number]>(sql`
+    SELECT steps,
+      (SELECT count(*) FROM attachments WHERE survey_id = surveys.id AND field_id = ${fieldId}) +
+      (SELECT count(*) FROM queued_photos
+        WHERE survey_id = surveys.id AND field_id = ${fieldId} AND error_code IS NULL)
+    FROM surveys JOIN form_versions USING (form_id)
+    WHERE surveys.id = ${surveyId} AND version = form_version AND status = 'draft'`);
+  if (!row) {
+    throw new AppError('survey_locked', `surveyId=${surveyId} is not a draft`);
   }
-  return getAttachmentLimits(field).maxCount - row.attachmentCount - row.processingCount;
+  const [stepsJson, usedCount] = row;
+  // The column's type is declared in tables/forms.ts.
+  const steps = JSON.parse(stepsJson) as FormStep[];
+  const field = steps.flatMap((step) => step.fields).find(({ id }) => id === fieldId);
+  if (!field) {
+    throw new Error(`the form of surveyId=${surveyId} has no fieldId=${fieldId}`);
+  }
+  return getAttachmentLimits(field).maxCount - usedCount;
 }

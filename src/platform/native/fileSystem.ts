@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { AppError } from '../../core/errors';
 import type { FileSystem } from '../fileSystem';
 
 /** Returns the file at `uri` after creating its parent directories. */
@@ -33,7 +34,14 @@ export const fileSystem: FileSystem = {
     }
   },
 
-  writeBytes: async (uri, bytes) => prepareDestination(uri).write(bytes),
+  async writeBytes(uri, bytes) {
+    const file = prepareDestination(uri);
+    file.write(bytes);
+    // On Android the library ignores a short write, which is how a filling disk first shows.
+    if (file.size !== bytes.length) {
+      throw new AppError('storage_full', `wrote size=${file.size} of length=${bytes.length}`);
+    }
+  },
 
   copyFile: async (sourceUri, destinationUri) =>
     new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true }),

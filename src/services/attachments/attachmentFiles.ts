@@ -1,5 +1,3 @@
-import filenamify from 'filenamify/browser';
-
 import { downloadAttachment } from '../../api/attachments';
 import type { Attachment } from '../../api/types';
 import {
@@ -9,11 +7,16 @@ import {
 } from '../../core/attachments/attachment';
 import { getAttachmentPath, getShareDirectory } from '../../core/attachments/paths';
 import { AppError } from '../../core/errors';
+import { sanitizeFileStem } from '../../core/fileNames';
 import { isCompleteJpeg } from '../../core/photos/jpeg';
 import type { ServiceContext } from '../serviceContext';
 
-/** At three UTF-8 bytes a character, this stays within the 255 bytes of a file name. */
-const MAX_FILE_NAME_LENGTH = 80;
+const EXTENSION_PATTERN = /(\.\w{1,10})?$/;
+
+function sanitizeFileName(fileName: string): string {
+  const extensionIndex = fileName.search(EXTENSION_PATTERN);
+  return sanitizeFileStem(fileName.slice(0, extensionIndex)) + fileName.slice(extensionIndex);
+}
 
 /** Finds an attachment's file on this phone, downloading it into the cache when necessary. */
 export class AttachmentFiles {
@@ -50,7 +53,7 @@ export class AttachmentFiles {
   /** Opens the share sheet on a copy called `fileName`. */
   async shareAttachment(attachment: Attachment, fileName: string): Promise<void> {
     const { fileSystem, sharing } = this.context.device;
-    const safeName = filenamify(fileName, { replacement: '-', maxLength: MAX_FILE_NAME_LENGTH });
+    const safeName = sanitizeFileName(fileName);
     const copyPath = `${getShareDirectory(this.context.userDirectory)}/${safeName}`;
     const copyUri = fileSystem.getCacheUri(copyPath);
     await fileSystem.copyFile(await this.resolveUri(attachment, 'full'), copyUri);

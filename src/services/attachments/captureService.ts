@@ -19,7 +19,7 @@ import {
 } from '../../database/repositories/photoQueue';
 import type { PickedPhoto } from '../../platform/photos';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
-import { assertDraft, requireCapacity } from './draftEdits';
+import { requireCapacity } from './draftEdits';
 import { classifyError, getOriginalUri, moveOriginal } from './photoProcessing';
 import type { PhotoQueue } from './photoQueue';
 
@@ -103,7 +103,6 @@ export class CaptureService {
   private async saveRequest(request: CaptureRequest): Promise<number> {
     await this.context.device.deviceStorage.setItem(LAST_REQUEST_KEY, request.id);
     return this.context.database.runTransaction(async (transaction) => {
-      await assertDraft(transaction, request.surveyId);
       await replaceCaptureRequest(transaction, request);
       return requireCapacity(transaction, request);
     });

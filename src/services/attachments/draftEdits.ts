@@ -1,15 +1,8 @@
 import type { FieldReference } from '../../core/attachments/attachment';
 import { AppError } from '../../core/errors';
 import type { Executor } from '../../database/database';
-import { getRemainingCount, isDraft } from '../../database/repositories/attachmentFields';
-import { updateSurveyState } from '../../database/repositories/surveys';
+import { getRemainingCount, markDraftEdited } from '../../database/repositories/attachmentFields';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
-
-export async function assertDraft(executor: Executor, surveyId: string): Promise<void> {
-  if (!(await isDraft(executor, surveyId))) {
-    throw new AppError('survey_locked', `surveyId=${surveyId} is not a draft`);
-  }
-}
 
 /** Returns how many more attachments the field accepts, and throws `field_full` if none. */
 export async function requireCapacity(executor: Executor, field: FieldReference): Promise<number> {
@@ -27,8 +20,7 @@ export async function editDraft<Result>(
   operation: (transaction: Executor) => Promise<Result>,
 ): Promise<Result> {
   const result = await context.database.runTransaction(async (transaction) => {
-    await assertDraft(transaction, surveyId);
-    await updateSurveyState(transaction, surveyId, { updatedAt: getCurrentTimestamp(context) });
+    await markDraftEdited(transaction, surveyId, getCurrentTimestamp(context));
     return operation(transaction);
   });
   context.changes.notifyListeners('surveys', 'attachments');

@@ -39,14 +39,14 @@ export async function moveOriginal(context: ServiceContext, photo: QueuedPhoto):
 async function requireOriginal(context: ServiceContext, photo: QueuedPhoto): Promise<string> {
   const { fileSystem } = context.device;
   const originalUri = getOriginalUri(context, photo.id);
-  const storedBytes = await fileSystem.getFileSize(originalUri);
-  const bytes = storedBytes ?? (await fileSystem.getFileSize(photo.pickedUri));
+  // The picker's file remains after a failed move, which can also leave a partial copy.
+  if ((await fileSystem.getFileSize(photo.pickedUri)) !== null) {
+    await moveOriginal(context, photo);
+  }
+  const bytes = await fileSystem.getFileSize(originalUri);
   if (!bytes) {
     const code = bytes === null ? 'photo_missing' : 'photo_empty';
     throw new AppError(code, `photoId=${photo.id} has an original of bytes=${String(bytes)}`);
-  }
-  if (storedBytes === null) {
-    await moveOriginal(context, photo);
   }
   return originalUri;
 }

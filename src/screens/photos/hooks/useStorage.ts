@@ -19,7 +19,7 @@ export function useStorageUsage(): UseQueryResult<StorageUsage> {
   });
 }
 
-export function useFreeUpSpace(): UseMutationResult<number, Error, void> {
+export function useFreeUpSpace(): UseMutationResult<number, unknown, void> {
   const { storageService } = useUserServices().attachmentServices;
   const showToast = useToast();
   return useMutation({
