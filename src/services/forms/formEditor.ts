@@ -21,6 +21,8 @@ export class FormEditor {
   readonly store = createFormEditorStore();
   readonly createId: IdFactory = () => this.context.device.cryptography.createUuid();
 
+  private submission: Promise<Form> | null = null;
+
   constructor(private readonly context: ServiceContext) {}
 
   getDraft(): FormDraft {
@@ -31,9 +33,11 @@ export class FormEditor {
     return draft;
   }
 
+  /** Has no effect during a submission, whose result replaces the draft. */
   setDraft(draft: FormDraft): void {
-    this.store.setState({ draft });
-    void this.autosaveDraft(draft);
+    if (this.submission === null) {
+      void this.storeDraft(draft);
+    }
   }
 
   /** Opens a new form that starts as a copy of `content`. */
@@ -67,17 +71,22 @@ export class FormEditor {
     changes.notifyListeners('forms');
   }
 
-  /** Sends the draft to the server. The caller must not edit or replace it until this settles. */
-  async submitDraft(): Promise<Form> {
+  /** Sends the draft to the server. A call during a submission joins that submission. */
+  submitDraft(): Promise<Form> {
+    this.submission ??= this.runSubmission().finally(() => {
+      this.submission = null;
+    });
+    return this.submission;
+  }
+
+  private async runSubmission(): Promise<Form> {
     const draft = await this.reconcileDraft(this.getDraft());
     const body = buildFormBody(draft.content);
-    const sentDraft = { ...draft, unconfirmedBody: body };
-    this.store.setState({ draft: sentDraft });
-    await this.autosaveDraft(sentDraft);
+    await this.storeDraft({ ...draft, unconfirmedBody: body });
 
     const form = await this.sendForm(draft, body);
-    this.resetDraft(form);
     await storeForms(this.context, [form]);
+    await this.storeDraft({ ...createUnchangedDraft(form), id: draft.id });
     return form;
   }
 
@@ -128,8 +137,9 @@ export class FormEditor {
     }
   }
 
-  /** Records a failure in the store, because the draft can still be edited and submitted. */
-  private async autosaveDraft(draft: FormDraft): Promise<void> {
+  /** Records a SQLite failure instead of throwing, because the draft can still be submitted. */
+  private async storeDraft(draft: FormDraft): Promise<void> {
+    this.store.setState({ draft });
     try {
       await this.context.database.runTransaction((transaction) =>
         hasUnsavedChanges(draft)

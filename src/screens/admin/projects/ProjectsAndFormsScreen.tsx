@@ -15,11 +15,12 @@ import { ProjectCard } from './components/ProjectCard';
 export function ProjectsAndFormsScreen(): ReactElement {
   const navigation = useNavigation();
   const project = useActiveProject();
-  const { formService } = useUserServices();
+  const { formService, layerService } = useUserServices();
   const [openSheet, setOpenSheet] = useState<'projects' | 'newForm' | null>(null);
   const pullQuery = useAdminQuery({
     queryKey: ['formPull'],
-    fetchData: (_api, projectId) => formService.pullForms(projectId),
+    fetchData: (_api, projectId) =>
+      Promise.all([formService.pullForms(projectId), layerService.pullLayers(projectId)]),
   });
   const refreshControl = useRefreshControl(pullQuery.refetch);
 

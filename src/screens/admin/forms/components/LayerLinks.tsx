@@ -2,11 +2,12 @@ import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { LayerTile } from '../../../../components/map/LayerTile';
 import { IconTile, ListCard, ListRow, Notice, SectionTitle } from '../../../../components/ui';
 import { formatBytes, formatCount } from '../../../../core/formatting/quantities';
+import { useLayers } from '../../../../hooks/useLayers';
 import { useFormDraft } from '../hooks/useFormDraft';
 import type { ErrorDisplay } from '../hooks/useFormValidation';
-import { useServerLayers } from '../hooks/useServerLayers';
 import { SwitchRow } from './SwitchRow';
 
 interface LayerLinksProps {
@@ -15,7 +16,7 @@ interface LayerLinksProps {
 
 export function LayerLinks({ errorDisplay }: LayerLinksProps): ReactElement {
   const { editor, draft } = useFormDraft();
-  const layers = useServerLayers().data;
+  const layers = useLayers().data;
   const { layerIds } = draft.content;
   const errorMessage = errorDisplay.getMessage('layers');
 
@@ -33,7 +34,7 @@ export function LayerLinks({ errorDisplay }: LayerLinksProps): ReactElement {
             key={layer.id}
             title={layer.name}
             detail={`${formatCount(layer.featureCount, 'feature')} · ${formatBytes(layer.bytes)}`}
-            leading={<IconTile icon="layers-outline" hexColor={layer.style.color} />}
+            leading={<LayerTile layer={layer} />}
             value={layerIds.includes(layer.id)}
             onChange={() => editor.updateContent({ layerIds: xor(layerIds, [layer.id]) })}
           />

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { fetchFormTemplates } from '../../../../api/forms';
 import type { FormTemplate } from '../../../../api/types';
@@ -80,10 +80,15 @@ interface NewFormSheetProps {
 export function NewFormSheet({ onClose }: NewFormSheetProps): ReactElement {
   const startForm = useStartForm();
   const forms = useForms().data ?? [];
+  // A second tap while the sheet animates closed would store a second draft.
+  const hasStartedRef = useRef(false);
 
   function handleSelect(content: FormContent): void {
-    onClose();
-    startForm(content);
+    if (!hasStartedRef.current) {
+      hasStartedRef.current = true;
+      onClose();
+      startForm(content);
+    }
   }
 
   return (

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Layer } from '../../../../api/types';
-import {
-  DividedList,
-  IconTile,
-  ListRow,
-  QueryContent,
-  Sheet,
-  StateMessage,
-} from '../../../../components/ui';
+import { LayerTile } from '../../../../components/map/LayerTile';
+import { DividedList, ListRow, QueryContent, Sheet, StateMessage } from '../../../../components/ui';
 import type { BoundingBox } from '../../../../core/geometry/coordinates';
 import { describeExtentSize, getExtentAround } from '../../../../core/projects/extent';
 import { useActiveProject } from '../../../../hooks/useActiveProject';
-import { useServerLayers } from '../../forms/hooks/useServerLayers';
+import { useLayers } from '../../../../hooks/useLayers';
 
 interface LayerExtentSheetProps {
   onSelect: (extent: BoundingBox) => void;
@@ -21,7 +15,7 @@ interface LayerExtentSheetProps {
 
 export function LayerExtentSheet({ onSelect, onClose }: LayerExtentSheetProps): ReactElement {
   const project = useActiveProject();
-  const layersQuery = useServerLayers();
+  const layersQuery = useLayers();
 
   function renderLayers(layers: Layer[]): ReactElement {
     if (layers.length === 0) {
@@ -40,7 +34,7 @@ export function LayerExtentSheet({ onSelect, onClose }: LayerExtentSheetProps): 
             key={layer.id}
             title={layer.name}
             detail={describeExtentSize(getExtentAround(layer.bbox))}
-            leading={<IconTile icon="layers-outline" hexColor={layer.style.color} />}
+            leading={<LayerTile layer={layer} />}
             onPress={() => onSelect(getExtentAround(layer.bbox))}
           />
         ))}

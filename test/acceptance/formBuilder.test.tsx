@@ -1,0 +1,287 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildFeature, buildSquare } from '../factories/layers';
+import { storeLayer } from '../fakeServer/layerRoutes';
+import { fillField, pressButton, pressControl } from '../pages/controls';
+import {
+  fillExtent,
+  openForm,
+  openFormList,
+  startField,
+  startForm,
+} from '../pages/formBuilderPage';
+import { dragMapTo, layOutMap } from '../pages/mapPage';
+import { launchApp } from '../support/launchApp';
+import { createTestContext } from '../support/testContext';
+
+async function launchFormList() {
+  const context = await createTestContext({ role: 'admin' });
+  await launchApp(context.phone);
+  await openFormList();
+  return context;
+}
+
+async function launchWithLayer() {
+  const context = await createTestContext({ role: 'admin' });
+  const square = buildFeature(buildSquare({ lat: -35.5, lon: 150.5 }, 0.5));
+  const layer = storeLayer(context.fakeServer.state, { projectId: context.projectId }, [square]);
+  await launchApp(context.phone);
+  await openFormList();
+  return { ...context, layer };
+}
+
+async function launchWithEditedForm() {
+  const context = await launchFormList();
+  await openForm();
+  await fillField('Form name', 'Mine');
+  return context;
+}
+
+async function launchWithConflict() {
+  const context = await launchWithEditedForm();
+  context.fakeServer.publishForm({ ...context.form, name: 'Theirs' });
+  await pressButton('Publish');
+  await screen.findByText('Another admin changed this form');
+  return context;
+}
+
+async function publishForm() {
+  await pressButton('Publish');
+  await screen.findByText(/is published/);
+}
+
+function listServerForms({ fakeServer }) {
+  return [...fakeServer.state.formVersions.values()].map((versions) => versions.at(-1));
+}
+
+describe('building a form', () => {
+  it('publishes a blank form with a pasted list of options', async () => {
+    const context = await launchFormList();
+    await startForm(/Blank form/);
+    await fillField('Form name', 'Shed check');
+    await fillField('Title of step 2', 'Roof');
+    await startField('Single choice', 'Material');
+    await pressButton('Paste a list');
+    await fillField('Your list', '1. Metal\r\n2. Tile\r\n');
+    await pressButton('Add 2 options');
+    await pressControl('switch', 'Required');
+    await pressButton('Done');
+
+    await publishForm();
+
+    const expectedField = { label: 'Material', options: ['Metal', 'Tile'], required: true };
+    expect(listServerForms(context)[1]).toMatchObject({
+      name: 'Shed check',
+      steps: [{ title: 'Roof', fields: [expectedField] }],
+    });
+  });
+
+  it.each([
+    ['template', /Rapid damage assessment/, 'Rapid damage assessment', 'Access'],
+    ['copy', /Copy Test assessment/, 'Test assessment (copy)', 'Damage'],
+  ])('publishes a %s as a new form', async (_description, source, name, title) => {
+    const context = await launchFormList();
+    await startForm(source);
+
+    await publishForm();
+
+    expect(listServerForms(context)).toMatchObject([context.form, { name, steps: [{ title }] }]);
+  });
+
+  it('publishes reordered fields with their ids', async () => {
+    const context = await launchFormList();
+    await openForm();
+    await pressButton('Menu for step 2');
+    await pressButton(/Reorder fields/);
+    await pressButton('Move Notes down');
+    await pressButton('Keep this order');
+
+    await publishForm();
+
+    expect(listServerForms(context)[0].steps[0].fields).toMatchObject([
+      { id: 'photos' },
+      { id: 'notes' },
+    ]);
+  });
+
+  it('links a layer', async () => {
+    const { layer, ...context } = await launchWithLayer();
+    await openForm();
+    await pressControl('switch', layer.name);
+
+    await publishForm();
+
+    expect(listServerForms(context)[0].layerIds).toEqual([layer.id]);
+  });
+
+  it('shows only the rules of the field type', async () => {
+    await launchWithEditedForm();
+
+    await startField('Photo', 'Shed');
+
+    expect(screen.getByLabelText('Most photos')).toBeVisible();
+    expect(screen.queryByLabelText(/^(Maximum|Option 1)$/)).toBeNull();
+  });
+
+  it('marks the field that makes a form invalid', async () => {
+    await launchWithEditedForm();
+    await startField('Single choice', 'Material');
+    await pressButton('Go back');
+
+    await pressButton('Publish');
+
+    expect(screen.getByRole('button', { name: /^Material,/ })).toHaveTextContent(
+      /Add at least one option/,
+    );
+  });
+
+  it('previews unsaved edits with the numbering of the wizard', async () => {
+    await launchFormList();
+    await openForm();
+    await fillField('Title of step 2', 'Roof');
+
+    await pressButton('Preview');
+
+    expect(await screen.findByText('Step 1 of 3')).toBeVisible();
+  });
+
+  it('reports that an unchanged form has no new version', async () => {
+    await launchFormList();
+    await openForm();
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText(/no new version/)).toBeOnTheScreen();
+  });
+
+  it('unpublishes a form from its menu', async () => {
+    await launchFormList();
+    await pressButton('Menu for form Test assessment');
+
+    await pressButton(/Unpublish/);
+
+    expect(await screen.findByText('Unpublished')).toBeVisible();
+  });
+});
+
+describe('unsaved edits', () => {
+  it('are published after a failed attempt offline', async () => {
+    const context = await launchWithEditedForm();
+    await act(async () => context.phone.network.setStatus('disconnected'));
+    await pressButton('Publish');
+    await screen.findByText(/No connection/);
+    await act(async () => context.phone.network.setStatus('online'));
+
+    await publishForm();
+
+    expect(listServerForms(context)).toMatchObject([{ name: 'Mine', version: 2 }]);
+  });
+
+  it('survive a restart inside the field editor', async () => {
+    const { phone } = await launchWithEditedForm();
+    await startField('Number', 'Depth');
+    await fillField('Minimum', '-');
+
+    await launchApp(phone);
+    await openFormList();
+    await pressButton(/Unsaved changes/);
+    await pressButton(/^Depth,/);
+
+    expect(await screen.findByLabelText('Minimum')).toHaveDisplayValue('-');
+  });
+
+  it.each([
+    [/Finish later/, 'Mine'],
+    [/Discard changes/, 'Test assessment'],
+  ])('follow the answer %s on leaving', async (answer, expectedName) => {
+    await launchWithEditedForm();
+    await pressButton('Close');
+
+    await pressButton(answer);
+
+    await openForm();
+    expect(await screen.findByLabelText('Form name')).toHaveDisplayValue(expectedName);
+  });
+});
+
+describe('a conflicting save', () => {
+  it('can be kept as a separate form', async () => {
+    const context = await launchWithConflict();
+
+    await pressButton(/Keep both/);
+
+    await screen.findByText(/Saved as unpublished/);
+    expect(listServerForms(context)).toMatchObject([
+      { name: 'Theirs', published: true },
+      { name: 'Mine (my version)', published: false },
+    ]);
+  });
+
+  it('can be replaced by the other version', async () => {
+    await launchWithConflict();
+
+    await pressButton(/Use their version/);
+    await pressButton('Discard changes');
+
+    expect(screen.getByLabelText('Form name')).toHaveDisplayValue('Theirs');
+  });
+});
+
+describe('projects', () => {
+  it('creates a project with a typed extent', async () => {
+    const { fakeServer } = await launchFormList();
+    await pressButton('New project');
+    await fillField('Project name', 'Stony Range fire');
+    await fillExtent({ North: '-36', South: '-36,5', West: '149', East: '149.5' });
+
+    await pressButton('Create project');
+
+    await screen.findByText('No forms yet');
+    expect([...fakeServer.state.projects.values()][1]).toMatchObject({
+      name: 'Stony Range fire',
+      extent: [149, -36.5, 149.5, -36],
+    });
+  });
+
+  it('shows the new name of an edited project', async () => {
+    await launchFormList();
+    await pressButton('Edit project');
+    await fillField('Project name', 'Ridge fire');
+
+    await pressButton('Save project');
+
+    expect(await screen.findByText('Ridge fire')).toBeVisible();
+  });
+
+  it('takes the extent from the map frame', async () => {
+    await launchFormList();
+    await pressButton('New project');
+    await pressButton(/Frame it on the map/);
+    await layOutMap();
+    await dragMapTo({ lat: -37.55, lon: 145.35 });
+
+    await pressButton('Use this area');
+
+    expect(screen.getByLabelText('North')).toHaveDisplayValue(/^-37\.54/);
+  });
+
+  it('takes the extent from a layer', async () => {
+    const { layer } = await launchWithLayer();
+    await pressButton('Edit project');
+    await pressButton(/Use a layer’s area/);
+
+    await pressButton(new RegExp(layer.name));
+
+    expect(screen.getByLabelText('North')).toHaveDisplayValue('-34.95');
+  });
+
+  it('asks before discarding typed values', async () => {
+    await launchFormList();
+    await pressButton('New project');
+    await fillField('Project name', 'Ridge fire');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard this new project?')).toBeOnTheScreen();
+  });
+});
