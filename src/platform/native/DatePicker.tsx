@@ -65,7 +65,13 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
   );
 }
 
-export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+export function DatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
+  );
+}
 
 const styles = StyleSheet.create({
   dialog: {

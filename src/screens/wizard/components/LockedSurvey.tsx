@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar, Screen } from '../../../components/layout';
+import { MapCard } from '../../../components/map/MapCard';
 import { SiteMap } from '../../../components/map/SiteMap';
 import { ShareReportButton } from '../../../components/review/ShareReportButton';
-import { Card, InitialsAvatar, ListRow, Notice } from '../../../components/ui';
+import { InitialsAvatar, ListRow, Notice } from '../../../components/ui';
 import { formatDateTime } from '../../../core/formatting/dates';
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { SurveyWithForm } from '../../../services/surveys/surveyService';
@@ -48,14 +49,19 @@ export function LockedSurvey({ survey, form }: SurveyWithForm): ReactElement {
             message={formatFailure(syncError ?? 'unknown')}
           />
         )}
-        <Card style={styles.authorCard}>
-          {location && <SiteMap location={location} status={survey.status} height={MAP_HEIGHT} />}
-          <ListRow
-            leading={<InitialsAvatar name={survey.authorName} />}
-            title={survey.authorName}
-            detail={`Submitted ${formatDateTime(survey.submittedAt ?? survey.updatedAt)}`}
-          />
-        </Card>
+        <MapCard
+          map={
+            location && <SiteMap location={location} status={survey.status} height={MAP_HEIGHT} />
+          }
+        >
+          <View style={styles.author}>
+            <ListRow
+              leading={<InitialsAvatar name={survey.authorName} />}
+              title={survey.authorName}
+              detail={`Submitted ${formatDateTime(survey.submittedAt ?? survey.updatedAt)}`}
+            />
+          </View>
+        </MapCard>
       </ReviewStep>
       {syncState === 'error' && <SyncErrorActions survey={survey} />}
       {syncState === 'uploaded' && (
@@ -68,5 +74,5 @@ export function LockedSurvey({ survey, form }: SurveyWithForm): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  authorCard: { gap: 0, padding: spacing.md, paddingBottom: 0 },
+  author: { marginVertical: -spacing.md },
 });

@@ -1,10 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, Notice } from '../../../components/ui';
 import { getMessageForCode } from '../../../core/errorMessages';
 import type { AppErrorCode } from '../../../core/errors';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { playErrorHaptic } from '../../../platform/haptics';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { spacing } from '../../../theme';
@@ -18,11 +18,9 @@ interface SaveFailureNoticeProps {
 
 /** While it is mounted, it retries the save and asks before the screen closes. */
 export function SaveFailureNotice({ editor, errorCode }: SaveFailureNoticeProps): ReactElement {
-  const navigation = useNavigation();
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const { isConfirming, cancelLeaving, leaveScreen } = useLeaveConfirmation(true);
   const reason = getMessageForCode(errorCode);
 
-  usePreventRemove(true, ({ data }) => setExitAction(data.action));
   useEffect(() => {
     playErrorHaptic();
     const interval = setInterval(() => void editor.attemptSave(), RETRY_INTERVAL_MS);
@@ -36,15 +34,15 @@ export function SaveFailureNotice({ editor, errorCode }: SaveFailureNoticeProps)
         message={reason}
         action={{ label: 'Save now', onPress: () => void editor.attemptSave() }}
       />
-      {exitAction && (
+      {isConfirming && (
         <ConfirmDialog
           title="Leave without saving?"
           message={`Your latest changes will be lost when Banksia closes. ${reason}`}
           confirmLabel="Leave anyway"
           cancelLabel="Stay"
           isDestructive
-          onConfirm={() => navigation.dispatch(exitAction)}
-          onCancel={() => setExitAction(null)}
+          onConfirm={leaveScreen}
+          onCancel={cancelLeaving}
         />
       )}
     </View>

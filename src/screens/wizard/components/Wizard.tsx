@@ -1,11 +1,9 @@
-import { partition } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { FormStep } from '../../../api/types';
 import { Screen } from '../../../components/layout';
 import { Button } from '../../../components/ui';
 import { formatCount } from '../../../core/formatting/quantities';
-import { isProcessing } from '../../../core/photos/capture';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
 import { getReviewStepIndex } from '../../../core/surveys/survey';
 import { listSurveyErrors, type SurveyError } from '../../../core/surveys/surveyValidation';
@@ -45,11 +43,10 @@ export function Wizard({
   isSubmitting = false,
   onSubmit,
 }: WizardProps): ReactElement {
-  const { attachments, queuedPhotos, isLoading } = useSurveyAttachments(surveyId);
-  const [processingPhotos, failedPhotos] = partition(queuedPhotos, isProcessing);
+  const { attachments, queuedPhotos, failedPhotos, isLoading } = useSurveyAttachments(surveyId);
   // Next counts the photos that are still processing. Submit waits for them.
-  const countedAttachments = [...attachments, ...processingPhotos];
-  const isSavingPhotos = processingPhotos.length > 0;
+  const countedAttachments = [...attachments, ...queuedPhotos];
+  const isSavingPhotos = queuedPhotos.length > 0;
 
   function listErrors(): SurveyError[] {
     const checkedSteps = surveyId === null ? steps.map(omitAttachmentFields) : steps;
@@ -65,7 +62,7 @@ export function Wizard({
   const submitButton = (
     <Button
       icon="send"
-      label={isSavingPhotos ? `Saving ${formatCount(processingPhotos.length, 'photo')}…` : 'Submit'}
+      label={isSavingPhotos ? `Saving ${formatCount(queuedPhotos.length, 'photo')}…` : 'Submit'}
       isLoading={isLoading || isSavingPhotos || isSubmitting}
       onPress={navigation.submitIfValid}
     />

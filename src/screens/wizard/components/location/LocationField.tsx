@@ -16,7 +16,7 @@ import { formatDistance } from '../../../../core/formatting/quantities';
 import { type Coordinates, getDistanceM } from '../../../../core/geometry/coordinates';
 import { useAppServices } from '../../../../hooks/useServices';
 import { playCaptureHaptic, playErrorHaptic } from '../../../../platform/haptics';
-import { createStyles, getEmphasisBorder, spacing } from '../../../../theme';
+import { createStyles, getEmphasisBorder, radius, spacing } from '../../../../theme';
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { GpsStatus } from './GpsStatus';
 import { PinPlacementModal } from './PinPlacementModal';
@@ -81,7 +81,7 @@ export function LocationField({
   return (
     <LabelledField {...fieldProps}>
       <Card style={[styles.card, Boolean(fieldProps.errorMessage) && styles.invalid]}>
-        {map}
+        {Boolean(map) && <View style={styles.map}>{map}</View>}
         {location && (
           <SavedLocationRow
             location={location}
@@ -148,6 +148,7 @@ export function LocationField({
 const useStyles = createStyles((palette) => ({
   card: { padding: spacing.md, borderWidth: 1, borderColor: palette.surface },
   invalid: getEmphasisBorder(palette.tones.error.text),
+  map: { overflow: 'hidden', borderRadius: radius.input },
   clearButton: { marginRight: -spacing.sm },
   manualActions: {
     flexDirection: 'row',
