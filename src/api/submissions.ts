@@ -4,7 +4,7 @@ import type { ApiClient } from './client';
 import { assertResponseShape } from './responses';
 import type { HistoryEntry, Survey, SurveyPage, SurveySubmission } from './types';
 
-const PULL_PAGE_SIZE = 200;
+export const PULL_PAGE_SIZE = 200;
 
 const confirmationSchema = z.object({
   submissionId: z.string(),

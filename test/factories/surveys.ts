@@ -5,7 +5,7 @@ import { listAttachments } from '../../src/database/repositories/attachments';
 import { attachments } from '../../src/database/tables/attachments';
 import type { DraftSite } from '../../src/services/surveys/surveyService';
 import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
-import { getExecutor, type TestContext } from '../support/testContext';
+import { getExecutor, type PhoneContext } from '../support/testContext';
 import { buildAttachment } from './attachments';
 
 interface SurveyOptions extends DraftSite {
@@ -14,7 +14,7 @@ interface SurveyOptions extends DraftSite {
 
 /** Stores random bytes as a photo of the `photos` field, without the capture pipeline. */
 export async function attachTestPhoto(
-  context: TestContext,
+  context: PhoneContext,
   surveyId: string,
 ): Promise<LocalAttachment> {
   const { fileSystem } = context.phone;
@@ -37,7 +37,7 @@ export async function attachTestPhoto(
 
 /** Creates a draft whose Site step is complete. */
 export async function createTestDraft(
-  context: TestContext,
+  context: PhoneContext,
   { photoCount = 0, ...site }: SurveyOptions = {},
 ): Promise<LocalSurvey> {
   const draft = await context.services.surveyService.createDraft(context.form, {
@@ -52,7 +52,7 @@ export async function createTestDraft(
 }
 
 export async function submitTestSurvey(
-  context: TestContext,
+  context: PhoneContext,
   options?: SurveyOptions,
 ): Promise<LocalSurvey> {
   const { surveyService } = context.services;

@@ -53,9 +53,13 @@ function redeemInvite(state: ServerState, code: string, user: StoredUser): Proje
     throw new ResponseError(status === 'invalid' ? 404 : 410, `invite_${status}`);
   }
   const invite = requireFound(state.invites.get(code));
-  invite.uses += 1;
-  user.roles.set(invite.projectId, invite.role);
-  return { ...requireFound(state.projects.get(invite.projectId)), role: invite.role };
+  const currentRole = user.roles.get(invite.projectId);
+  const role = currentRole === 'admin' ? currentRole : invite.role;
+  if (role !== currentRole) {
+    invite.uses += 1;
+    user.roles.set(invite.projectId, role);
+  }
+  return { ...requireFound(state.projects.get(invite.projectId)), role };
 }
 
 export function addAccountRoutes(app: Hono, state: ServerState): void {
@@ -110,6 +114,11 @@ export function addAccountRoutes(app: Hono, state: ServerState): void {
       throw new ResponseError(403, 'wrong_password');
     }
     user.password = newPassword;
+    for (const [token, tokenUser] of state.usersByToken) {
+      if (tokenUser === user && token !== getBearerToken(context)) {
+        state.usersByToken.delete(token);
+      }
+    }
     return context.body(null, 204);
   });
 

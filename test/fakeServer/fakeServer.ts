@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { cloneDeep } from 'es-toolkit/object';
 import { Hono } from 'hono';
 
 import type { ErrorCode, Form, Invite, Role } from '../../src/api/types';
@@ -118,6 +119,22 @@ export class FakeServer {
   rejectSurvey(surveyId: string, reason: string): void {
     const survey = requireFound(this.state.surveys.get(surveyId));
     rejectSubmission(this.state, survey, { submissionId: survey.current.submissionId, reason });
+  }
+
+  /** Returns a function that undoes every later submission, upload and rejection. */
+  createBackup(): () => void {
+    const { surveys, attachmentFiles } = this.state;
+    const savedFiles = new Map(attachmentFiles);
+    const savedSurveys = [...surveys.values()].map(({ author, ...survey }) => ({
+      ...cloneDeep(survey),
+      author,
+    }));
+    return () => {
+      surveys.clear();
+      attachmentFiles.clear();
+      savedSurveys.forEach((survey) => surveys.set(survey.id, survey));
+      savedFiles.forEach((content, id) => attachmentFiles.set(id, content));
+    };
   }
 
   expireSessions(): void {

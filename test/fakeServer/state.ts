@@ -33,6 +33,8 @@ export class ServerState {
   readonly formVersions = new Map<string, Form[]>();
   readonly surveys = new Map<string, StoredSurvey>();
   readonly attachmentFiles = new Map<string, Uint8Array<ArrayBuffer>>();
+  /** By attachment id, the survey id and hash that it was first submitted with. */
+  readonly attachmentBindings = new Map<string, string>();
   readonly layers = new Map<string, { layer: Layer; geojson: string }>();
 
   private lastChangeNumber = 0;
@@ -43,11 +45,16 @@ export class ServerState {
     this.surveys.set(survey.id, survey);
   }
 
-  describeSurvey({ id, projectId, formId, author, current }: StoredSurvey): Survey {
-    const attachments = current.attachments.map((attachment) => ({
+  describeSubmission(submission: HistoryEntry): HistoryEntry {
+    const attachments = submission.attachments.map((attachment) => ({
       ...attachment,
       remoteUrl: this.attachmentFiles.has(attachment.id) ? `/attachments/${attachment.id}` : null,
     }));
+    return { ...submission, attachments };
+  }
+
+  describeSurvey({ id, projectId, formId, author, current }: StoredSurvey): Survey {
+    const { attachments } = this.describeSubmission(current);
     const missingAttachmentIds = attachments
       .filter((attachment) => attachment.remoteUrl === null)
       .map((attachment) => attachment.id);

@@ -18,7 +18,11 @@ function parseSubmission(state: ServerState, body: SurveySubmission): HistoryEnt
       isAnswered(answer) ? [[id, answer]] : [],
     ),
   );
-  if (form.steps.some((step) => validateStep(step, answers, body.attachments).length > 0)) {
+  const fieldIds = form.steps.flatMap((step) => step.fields.map((field) => field.id));
+  if (
+    Object.keys(answers).some((fieldId) => !fieldIds.includes(fieldId)) ||
+    form.steps.some((step) => validateStep(step, answers, body.attachments).length > 0)
+  ) {
     throw new ResponseError(422, 'invalid_answer');
   }
   return {
@@ -28,6 +32,17 @@ function parseSubmission(state: ServerState, body: SurveySubmission): HistoryEnt
     receivedAt: new Date().toISOString(),
     rejection: null,
   };
+}
+
+/** An attachment id belongs to one survey and one hash. */
+function bindAttachments(state: ServerState, surveyId: string, submission: HistoryEntry): void {
+  for (const { id, sha256 } of submission.attachments) {
+    const binding = `${surveyId} ${sha256}`;
+    if ((state.attachmentBindings.get(id) ?? binding) !== binding) {
+      throw new ResponseError(409, 'id_conflict');
+    }
+    state.attachmentBindings.set(id, binding);
+  }
 }
 
 export function rejectSubmission(
@@ -69,6 +84,7 @@ export function addSurveyRoutes(app: Hono, state: ServerState): void {
       throw new ResponseError(403, 'not_author');
     }
     if (!survey.submissions.some(({ submissionId }) => submissionId === body.submissionId)) {
+      bindAttachments(state, id, submission);
       survey.submissions.push(submission);
       survey.current = submission;
       state.recordChange(survey);
@@ -100,7 +116,9 @@ export function addSurveyRoutes(app: Hono, state: ServerState): void {
   app.get('/surveys/:id/history', (context) => {
     const survey = requireFound(state.surveys.get(context.req.param('id')));
     requireMember(state, context, survey.projectId);
-    return context.json(survey.submissions);
+    return context.json(
+      survey.submissions.map((submission) => state.describeSubmission(submission)),
+    );
   });
 
   app.post('/surveys/:id/reject', async (context) => {

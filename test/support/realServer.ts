@@ -28,7 +28,11 @@ function createTemporaryDatabaseUrl(): string {
 export async function startRealServer({ isSeeded }: { isSeeded: boolean }): Promise<RealServer> {
   const port = await getPort();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'banksia-media-'));
-  const env = { DATABASE_URL: createTemporaryDatabaseUrl(), MEDIA_DIRECTORY: mediaDirectory };
+  const env = {
+    ...process.env,
+    DATABASE_URL: createTemporaryDatabaseUrl(),
+    MEDIA_DIRECTORY: mediaDirectory,
+  };
 
   await runServerModule(['dev.database', 'prepare', ...(isSeeded ? [] : ['--no-seed'])], { env });
   const uvicorn = runServerModule(

@@ -9,14 +9,19 @@ import { FakeServer } from '../fakeServer/fakeServer';
 import type { StoredUser } from '../fakeServer/state';
 
 /** A signed-in user on one phone. Sync runs only when the test calls `runSync`. */
-export interface TestContext {
-  fakeServer: FakeServer;
+export interface PhoneContext {
   projectId: string;
   form: Form;
-  user: StoredUser;
+  user: { id: string };
   phone: FakePhone;
-  appServices: AppServices;
   services: UserServices;
+}
+
+/** A phone that talks to the fake server. */
+export interface TestContext extends PhoneContext {
+  fakeServer: FakeServer;
+  user: StoredUser;
+  appServices: AppServices;
 }
 
 export function createPhone(fakeServer: FakeServer): FakePhone {
@@ -61,7 +66,7 @@ export async function restartServices(context: TestContext): Promise<TestContext
   return { ...context, appServices, services: getUserServices(appServices) };
 }
 
-export function getSqlConnection({ phone, user }: TestContext): NodeSqlConnection {
+export function getSqlConnection({ phone, user }: PhoneContext): NodeSqlConnection {
   const connection = phone.sqlConnections.get(`user-${user.id}.db`);
   if (!connection) {
     throw new Error(`the phone has no database for userId=${user.id}`);
@@ -70,6 +75,6 @@ export function getSqlConnection({ phone, user }: TestContext): NodeSqlConnectio
 }
 
 /** Returns direct access to the user's database, for use while no service is running. */
-export function getExecutor(context: TestContext): Executor {
+export function getExecutor(context: PhoneContext): Executor {
   return new Database(getSqlConnection(context)).executor;
 }
