@@ -1,4 +1,4 @@
-import type { StyleSheet, ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { darkPalette, lightPalette, type Palette } from './colors';
@@ -13,8 +13,8 @@ export function usePalette(): Palette {
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightPalette);
-  const darkStyles = buildStyles(darkPalette);
+  const lightStyles = StyleSheet.create(buildStyles(lightPalette));
+  const darkStyles = StyleSheet.create(buildStyles(darkPalette));
   return function useStyles(): Styles {
     return useTheme().dark ? darkStyles : lightStyles;
   };
