@@ -58,6 +58,7 @@ test('photo fields and the viewer in a draft', async ({ app, page, captureScreen
   await app.pressButton('Done');
   await captureScreen('photos-viewer-distant');
   await app.pressButton('Remove photo');
+  await app.getText('4 of 4').waitFor();
   await captureScreen('photos-viewer-undo');
   await app.pressButton('Close photo');
 
@@ -72,7 +73,7 @@ test('photo fields and the viewer in a draft', async ({ app, page, captureScreen
   await captureScreen('photos-files');
   await deleteFirstStoredPhoto(page);
   await wizard.pressNext();
-  await app.getText(LONG_FILE_NAME).scrollIntoViewIfNeeded();
+  await app.getText(/no longer on this phone/).scrollIntoViewIfNeeded();
   await captureScreen('photos-review-missing');
 });
 
@@ -85,6 +86,7 @@ test('a photo field with failures', async ({ app, page, context, captureScreen }
   // A camera photo waits for a fix, which keeps its placeholder on screen.
   await context.setGeolocation(null);
   await selectFiles(app, `Take photo for ${FIELD}`, createSceneFile(0));
+  await page.getByLabel('Saving photo').waitFor();
   await captureScreen('photos-processing');
   await getPhotoTiles(app, FIELD).waitFor();
   await app.pressButton('Dismiss');
@@ -103,6 +105,8 @@ test('photos from the server, and storage', async ({ app, captureScreen }) => {
   await wizard.closeWizard();
   await wizard.openSurvey('14 Ridge Road');
   await getPhotoTiles(app, FIELD).first().click();
+  await app.getButton('Close photo').waitFor();
+  await page.getByLabel('Loading photo').waitFor({ state: 'hidden' });
   await captureScreen('photos-viewer-remote');
   await app.setOffline(true);
   await app
@@ -119,5 +123,6 @@ test('photos from the server, and storage', async ({ app, captureScreen }) => {
   await app.pressButton('Free up space');
   await captureScreen('photos-storage-confirm');
   await app.pressButton('Remove copies');
+  await app.getText(/^Nothing to free up/).waitFor();
   await captureScreen('photos-storage-freed');
 });

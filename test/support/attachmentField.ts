@@ -15,7 +15,7 @@ export class FieldDriver {
   /** The form also has another photo field, which comes first. */
   static async createDriver(fieldOverrides: Partial<FormField> = {}): Promise<FieldDriver> {
     const field = buildPhotoField(fieldOverrides);
-    const steps = [buildStep([buildPhotoField({ id: 'hazards' }), field])];
+    const steps = [buildStep([buildPhotoField({ id: 'hazards', label: 'Hazards' }), field])];
     const context = await createTestContext({ steps });
     const draft = await createTestDraft(context);
     return new FieldDriver(context, { surveyId: draft.id, fieldId: field.id });

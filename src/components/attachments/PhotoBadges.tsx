@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Attachment, Location } from '../../api/types';
-import { isAwaitingUpload } from '../../core/attachments/attachment';
 import { isFarFromSite } from '../../core/photos/photoWarnings';
 import { applyOpacity, darkPalette, radius, spacing } from '../../theme';
 import { Icon, type IconName } from '../ui';
@@ -12,12 +11,11 @@ export interface PhotoBadge {
   label: string;
   icon: IconName;
   /** Set for a badge that reports a problem. */
-  tone?: 'warning' | 'error' | 'info';
+  tone?: 'warning' | 'error';
 }
 
 const BADGES = {
   missing: { label: 'missing', icon: 'alert-circle', tone: 'error' },
-  awaitingUpload: { label: 'not uploaded yet', icon: 'clock-outline', tone: 'info' },
   distant: { label: 'far from the site', icon: 'map-marker-alert', tone: 'warning' },
   located: { label: 'has a location', icon: 'map-marker-check' },
   unlocated: { label: 'no location', icon: 'map-marker-off' },
@@ -41,9 +39,6 @@ function getLocationBadge(photo: Attachment, siteLocation: Location | null): Pho
 export function listPhotoBadges(photo: Attachment, status: PhotoStatus): PhotoBadge[] {
   if (status.isMissing) {
     return [BADGES.missing];
-  }
-  if (isAwaitingUpload(photo)) {
-    return [BADGES.awaitingUpload];
   }
   return [
     getLocationBadge(photo, status.siteLocation),

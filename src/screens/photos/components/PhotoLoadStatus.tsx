@@ -5,7 +5,6 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { Attachment } from '../../../api/types';
 import { getPhotoFailure } from '../../../components/attachments/photoFailures';
 import { AppText, Button, Icon } from '../../../components/ui';
-import { getErrorMessage } from '../../../core/errorMessages';
 import { usePhotoUri } from '../../../hooks/useAttachmentFiles';
 import { applyOpacity, darkPalette, radius, spacing } from '../../../theme';
 
@@ -23,13 +22,13 @@ export function PhotoLoadStatus({ photo }: PhotoLoadStatusProps): ReactElement |
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {failure ? (
-        <View style={styles.failure}>
+        <View style={styles.card}>
           <Icon name={failure.icon} size={32} color="secondaryText" />
           <AppText role="alert" variant="label" style={styles.text}>
             {failure.title}
           </AppText>
           <AppText variant="detail" color="secondaryText" style={styles.text}>
-            {getErrorMessage(error)}
+            {failure.message}
           </AppText>
           {failure.canRetry && (
             <Button
@@ -41,7 +40,7 @@ export function PhotoLoadStatus({ photo }: PhotoLoadStatusProps): ReactElement |
           )}
         </View>
       ) : (
-        <ActivityIndicator aria-label="Loading photo" />
+        <ActivityIndicator aria-label="Loading photo" style={styles.card} />
       )}
     </View>
   );
@@ -49,9 +48,10 @@ export function PhotoLoadStatus({ photo }: PhotoLoadStatusProps): ReactElement |
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'center' },
-  failure: {
+  card: {
     maxWidth: 280,
     alignItems: 'center',
+    gap: spacing.xs,
     padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: applyOpacity(darkPalette.surface, 0.94),
