@@ -58,9 +58,9 @@ export class MapPage {
     await this.app.pressButton(/^Layers/);
   }
 
-  async uploadLayerFile(buttonName: string, name: string, content: object): Promise<void> {
+  async uploadLayerFile(name: string, content: object): Promise<void> {
     const fileChooser = this.app.page.waitForEvent('filechooser');
-    await this.app.pressButton(buttonName);
+    await this.app.pressButton('Upload GeoJSON');
     const buffer = Buffer.from(JSON.stringify(content));
     await (await fileChooser).setFiles({ name, mimeType: 'application/geo+json', buffer });
   }

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import polylabel from 'polylabel';
 
-import { type BoundingBox, type Coordinates, getDistanceM } from '../geometry/coordinates';
+import { type Coordinates, getDistanceM } from '../geometry/coordinates';
 import { getRingArea, getSquaredSegmentDistance } from '../geometry/planar';
 import { getDegreesPerPoint, getLatitudeScale } from '../map/camera';
 import type { ShapeKind } from '../map/shapes';
@@ -15,7 +15,7 @@ import {
   type LayerIndex,
   type Run,
 } from './layerIndex';
-import { buildShape, createDetailWindow } from './shapeSelection';
+import { buildOutline } from './shapeSelection';
 
 /** In screen points. */
 const FINGER_RADIUS = 20;
@@ -41,7 +41,6 @@ const TARGET_CLASSES: Record<ShapeKind | 'smallShape', TargetClass> = {
 const MAX_SITE_SIZE_DEGREES = 0.005;
 const SAME_SITE_DISTANCE_M = 30;
 const OUTLINE_TOLERANCE_TO_SIZE_RATIO = 0.005;
-const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 
 interface Candidate {
   partIndex: number;
@@ -53,8 +52,7 @@ interface Candidate {
 
 /** Returns the polygon's rings as [longitude, latitude] pairs, simplified relative to its size. */
 function getRings(index: LayerIndex, partIndex: number): [number, number][][] {
-  const tolerance = getPartSize(index, partIndex) * OUTLINE_TOLERANCE_TO_SIZE_RATIO;
-  const shape = buildShape(index, partIndex, createDetailWindow(WORLD_BOUNDS, tolerance));
+  const shape = buildOutline(index, partIndex, OUTLINE_TOLERANCE_TO_SIZE_RATIO);
   return [shape.vertices, ...shape.holes].map((ring) =>
     ring.map(({ longitude, latitude }) => [longitude, latitude]),
   );

@@ -1,99 +1,122 @@
 import { sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 
 import type { BoundingBox } from '../geometry/coordinates';
 import { getDegreesPerPoint, type Viewport } from '../map/camera';
 import type { Shape, Vertex } from '../map/shapes';
 import { getChildRange, getPartKind, type LayerIndex, MICRODEGREES_PER_DEGREE } from './layerIndex';
-import { type DetailWindow, simplifyPath } from './simplification';
+import { createPathSimplifier, type PathSimplifier } from './simplification';
 
-export interface ShapeBudget {
+interface ShapeBudget {
   shapeCount: number;
   vertexCount: number;
 }
 
 /** For all layers together. Every shape is a native view, and every vertex is sent to it. */
-export const SHAPE_BUDGET: ShapeBudget = { shapeCount: 600, vertexCount: 20_000 };
+const SHAPE_BUDGET: ShapeBudget = { shapeCount: 600, vertexCount: 20_000 };
 
-const TOLERANCE_POINTS = 0.75;
-/** A shape with too many vertices is drawn at up to 2³ times the tolerance before it is omitted. */
-const MAX_COARSENING_STEPS = 3;
+const TOLERANCE_POINTS = 1;
+/** Shapes with too many vertices are drawn this many times coarser before any is omitted. */
+const MAX_COARSENING_FACTOR = 8;
 /** A part is never simplified by more than this fraction of its size, so it cannot vanish. */
 const MAX_TOLERANCE_TO_SIZE_RATIO = 0.25;
 const MIN_RING_LENGTH = 4;
-const NO_HOLES: Vertex[][] = [];
 
-export interface LayerSelection {
+interface LayerSelection {
   shapes: Shape[];
   /** The parts in view that the budget left out. */
   omittedCount: number;
 }
 
-/** `tolerance` is in degrees of longitude. */
-export function createDetailWindow(bounds: BoundingBox, tolerance: number): DetailWindow {
-  return {
-    west: Math.floor(bounds[0] * MICRODEGREES_PER_DEGREE),
-    south: Math.floor(bounds[1] * MICRODEGREES_PER_DEGREE),
-    east: Math.ceil(bounds[2] * MICRODEGREES_PER_DEGREE),
-    north: Math.ceil(bounds[3] * MICRODEGREES_PER_DEGREE),
-    tolerance: Math.floor(tolerance * MICRODEGREES_PER_DEGREE),
-  };
+function toMicrodegrees([west, south, east, north]: BoundingBox): BoundingBox {
+  return [
+    Math.floor(west * MICRODEGREES_PER_DEGREE),
+    Math.floor(south * MICRODEGREES_PER_DEGREE),
+    Math.ceil(east * MICRODEGREES_PER_DEGREE),
+    Math.ceil(north * MICRODEGREES_PER_DEGREE),
+  ];
 }
 
-function createViewportWindow({ bounds, zoom }: Viewport): DetailWindow {
-  // Whole zoom levels keep a shape's vertices the same through a slight pinch.
-  return createDetailWindow(bounds, TOLERANCE_POINTS * getDegreesPerPoint(Math.round(zoom)));
-}
-
-export function buildShape(index: LayerIndex, partIndex: number, window: DetailWindow): Shape {
+/** `tolerance` is in microdegrees of longitude. */
+function buildShape(
+  index: LayerIndex,
+  simplifyPath: PathSimplifier,
+  partIndex: number,
+  tolerance: number,
+): Shape {
   const kind = getPartKind(index, partIndex);
   const paths = getChildRange(index.partStarts, partIndex);
   const maxTolerance = (index.partSizes[partIndex] ?? 0) * MAX_TOLERANCE_TO_SIZE_RATIO;
-  const outerWindow =
-    window.tolerance > maxTolerance ? { ...window, tolerance: maxTolerance } : window;
-  const vertices = simplifyPath(index, paths.start, outerWindow);
+  const vertices = simplifyPath(paths.start, Math.min(tolerance, maxTolerance));
   if (kind === 'polygon' && vertices.length < MIN_RING_LENGTH) {
     // A polygon thinner than the tolerance is no longer a valid ring, but its outline still shows.
-    return { id: partIndex, kind: 'line', vertices, holes: NO_HOLES };
+    return { id: partIndex, kind: 'line', vertices, holes: [] };
   }
 
   const holes: Vertex[][] = [];
   for (let pathIndex = paths.start + 1; pathIndex < paths.end; pathIndex += 1) {
-    const hole = simplifyPath(index, pathIndex, window);
+    const hole = simplifyPath(pathIndex, tolerance);
     if (hole.length >= MIN_RING_LENGTH) {
       holes.push(hole);
     }
   }
-  return { id: partIndex, kind, vertices, holes: holes.length > 0 ? holes : NO_HOLES };
+  return { id: partIndex, kind, vertices, holes };
 }
 
-export function countVertices({ vertices, holes }: Shape): number {
-  return vertices.length + sumBy(holes, (hole) => hole.length);
+/** Returns the whole of a part, simplified by `toleranceRatio` of its size. */
+export function buildOutline(index: LayerIndex, partIndex: number, toleranceRatio: number): Shape {
+  const simplifyPath = createPathSimplifier(index, [-Infinity, -Infinity, Infinity, Infinity]);
+  return buildShape(
+    index,
+    simplifyPath,
+    partIndex,
+    (index.partSizes[partIndex] ?? 0) * toleranceRatio,
+  );
 }
 
-/** Builds the first of `partIndexes` that fit `budget`. */
+function countVertices({ vertices, holes }: Shape): number {
+  return holes.reduce((total, hole) => total + hole.length, vertices.length);
+}
+
+/**
+ * Builds the shapes of `partIndexes` that fit `vertexBudget`. The tolerance doubles whenever the
+ * shapes so far have used more than their share, which is in proportion to their sizes.
+ */
 function buildShapes(
   index: LayerIndex,
-  partIndexes: ArrayLike<number>,
-  viewportWindow: DetailWindow,
-  budget: ShapeBudget,
-): Shape[] {
-  const shapeCount = Math.min(partIndexes.length, budget.shapeCount);
-  let shapes: Shape[] = [];
-  for (let step = 0; step <= MAX_COARSENING_STEPS && shapes.length < shapeCount; step += 1) {
-    const window = { ...viewportWindow, tolerance: viewportWindow.tolerance * 2 ** step };
-    let vertexCount = 0;
-    shapes = [];
-    while (shapes.length < shapeCount) {
-      const shape = buildShape(index, partIndexes[shapes.length] ?? 0, window);
-      vertexCount += countVertices(shape);
-      if (vertexCount > budget.vertexCount) {
-        break;
-      }
-      shapes.push(shape);
+  partIndexes: Int32Array,
+  { bounds, zoom }: Viewport,
+  vertexBudget: number,
+): { shapes: Shape[]; vertexCount: number } {
+  const simplifyPath = createPathSimplifier(index, toMicrodegrees(bounds));
+  const totalSize = partIndexes.reduce(
+    (total, partIndex) => total + (index.partSizes[partIndex] ?? 0),
+    0,
+  );
+  // Whole zoom levels keep a shape's vertices the same through a slight pinch.
+  let tolerance = Math.floor(
+    TOLERANCE_POINTS * getDegreesPerPoint(Math.round(zoom)) * MICRODEGREES_PER_DEGREE,
+  );
+  const maxTolerance = tolerance * MAX_COARSENING_FACTOR;
+  const shapes: Shape[] = [];
+  let vertexCount = 0;
+  let builtSize = 0;
+
+  for (const partIndex of partIndexes) {
+    let shape = buildShape(index, simplifyPath, partIndex, tolerance);
+    let totalCount = vertexCount + countVertices(shape);
+    builtSize += index.partSizes[partIndex] ?? 0;
+    while (totalCount * totalSize > vertexBudget * builtSize && tolerance < maxTolerance) {
+      tolerance *= 2;
+      shape = buildShape(index, simplifyPath, partIndex, tolerance);
+      totalCount = vertexCount + countVertices(shape);
     }
+    if (totalCount > vertexBudget) {
+      break;
+    }
+    shapes.push(shape);
+    vertexCount = totalCount;
   }
-  return shapes;
+  return { shapes, vertexCount };
 }
 
 /**
@@ -105,11 +128,11 @@ export function selectShapes(
   viewport: Viewport,
   budget = SHAPE_BUDGET,
 ): LayerSelection[] {
-  const window = createViewportWindow(viewport);
+  const bounds = toMicrodegrees(viewport.bounds);
   const layers = indexes.map((index, position) => ({
     index,
     position,
-    ranks: index.rankTree.search(window.west, window.south, window.east, window.north),
+    ranks: index.rankTree.search(...bounds),
   }));
   const selections: LayerSelection[] = [];
   const remainder = { ...budget };
@@ -123,9 +146,9 @@ export function selectShapes(
       .sort()
       .subarray(0, share.shapeCount)
       .map((rank) => index.partsByRank[rank] ?? 0);
-    const shapes = buildShapes(index, partIndexes, window, share);
+    const { shapes, vertexCount } = buildShapes(index, partIndexes, viewport, share.vertexCount);
     remainder.shapeCount -= shapes.length;
-    remainder.vertexCount -= sumBy(shapes, countVertices);
+    remainder.vertexCount -= vertexCount;
     selections[position] = { shapes, omittedCount: ranks.length - shapes.length };
   });
   return selections;
@@ -133,5 +156,5 @@ export function selectShapes(
 
 /** Returns the shape of one part for `viewport`, to draw it highlighted. */
 export function selectPartShape(index: LayerIndex, partIndex: number, viewport: Viewport): Shape[] {
-  return buildShapes(index, [partIndex], createViewportWindow(viewport), SHAPE_BUDGET);
+  return buildShapes(index, Int32Array.of(partIndex), viewport, SHAPE_BUDGET.vertexCount).shapes;
 }

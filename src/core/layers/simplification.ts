@@ -6,6 +6,7 @@
 // is at `node + 1` and its right child at `node + split - first`.
 import { clamp } from 'es-toolkit/math';
 
+import type { BoundingBox } from '../geometry/coordinates';
 import { getSquaredSegmentDistance } from '../geometry/planar';
 import { getLatitudeScale } from '../map/camera';
 import type { Vertex } from '../map/shapes';
@@ -22,14 +23,7 @@ const OFFSCREEN_DETAIL_RATIO = 8;
 
 type SimplificationTrees = Pick<LayerIndex, 'splitVertices' | 'splitDeviations'>;
 
-/** The viewport's edges and the acceptable deviation, all in microdegrees. */
-export interface DetailWindow {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-  tolerance: number;
-}
+export type PathSimplifier = (pathIndex: number, tolerance: number) => Vertex[];
 
 /** `deviation` is in microdegrees of longitude, which are proportional to screen points. */
 function findFarthestVertex(
@@ -91,51 +85,58 @@ export function* buildSimplificationTrees(
   return { splitVertices, splitDeviations };
 }
 
-/** Takes time in proportion to the vertices that it returns, however long the path is. */
-export function simplifyPath(index: LayerIndex, pathIndex: number, window: DetailWindow): Vertex[] {
-  const { coordinates, splitVertices, splitDeviations } = index;
-  const { west, south, east, north, tolerance } = window;
-  const vertices: Vertex[] = [];
+/**
+ * Returns a function that simplifies a path to `tolerance` inside `bounds`, both in microdegrees.
+ * It takes time in proportion to the vertices that it returns, however long the path is.
+ */
+export function createPathSimplifier(index: LayerIndex, bounds: BoundingBox): PathSimplifier {
+  const { coordinates, pathStarts, splitVertices, splitDeviations } = index;
+  const [west, south, east, north] = bounds;
 
-  function appendVertex(vertex: number): void {
-    vertices.push({
+  function getVertex(vertex: number): Vertex {
+    return {
       longitude: (coordinates[2 * vertex] ?? 0) / MICRODEGREES_PER_DEGREE,
       latitude: (coordinates[2 * vertex + 1] ?? 0) / MICRODEGREES_PER_DEGREE,
-    });
+    };
   }
 
   function isChordOffscreen(first: number, last: number, margin: number): boolean {
-    const firstX = coordinates[2 * first] ?? 0;
-    const firstY = coordinates[2 * first + 1] ?? 0;
-    const lastX = coordinates[2 * last] ?? 0;
-    const lastY = coordinates[2 * last + 1] ?? 0;
+    const x = coordinates[2 * first] ?? 0;
+    const y = coordinates[2 * first + 1] ?? 0;
     return (
-      (firstX < west - margin && lastX < west - margin) ||
-      (firstX > east + margin && lastX > east + margin) ||
-      (firstY < south - margin && lastY < south - margin) ||
-      (firstY > north + margin && lastY > north + margin)
+      (x < west && Math.max(x, coordinates[2 * last] ?? 0) < west - margin) ||
+      (x > east && Math.min(x, coordinates[2 * last] ?? 0) > east + margin) ||
+      (y < south && Math.max(y, coordinates[2 * last + 1] ?? 0) < south - margin) ||
+      (y > north && Math.min(y, coordinates[2 * last + 1] ?? 0) > north + margin)
     );
   }
 
-  function appendInterior(first: number, last: number, node: number): void {
-    const deviation = splitDeviations[node] ?? 0;
-    if (
-      last - first > 1 &&
-      deviation > tolerance &&
-      !isChordOffscreen(first, last, deviation * OFFSCREEN_DETAIL_RATIO)
-    ) {
-      const split = splitVertices[node] ?? 0;
-      appendInterior(first, split, node + 1);
-      appendVertex(split);
-      appendInterior(split, last, node + split - first);
-    }
-  }
+  return function simplifyPath(pathIndex, tolerance) {
+    const firstVertex = pathStarts[pathIndex] ?? 0;
+    const lastVertex = (pathStarts[pathIndex + 1] ?? 0) - 1;
+    const vertices = [getVertex(firstVertex)];
 
-  const { start, end } = getChildRange(index.pathStarts, pathIndex);
-  appendVertex(start);
-  if (end - start > 1) {
-    appendInterior(start, end - 1, start);
-    appendVertex(end - 1);
-  }
-  return vertices;
+    /** Appends what remains of the vertices after `first`, up to and including `last`. */
+    function appendChord(first: number, last: number, node: number): void {
+      while (last - first > 1) {
+        const deviation = splitDeviations[node] ?? 0;
+        if (
+          deviation <= tolerance ||
+          isChordOffscreen(first, last, deviation * OFFSCREEN_DETAIL_RATIO)
+        ) {
+          break;
+        }
+        const split = splitVertices[node] ?? 0;
+        appendChord(first, split, node + 1);
+        node += split - first;
+        first = split;
+      }
+      vertices.push(getVertex(last));
+    }
+
+    if (lastVertex > firstVertex) {
+      appendChord(firstVertex, lastVertex, firstVertex);
+    }
+    return vertices;
+  };
 }

@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type MapCamera, useMapCamera } from '../../../components/map/useMapCamera';
@@ -7,7 +6,7 @@ import { fitCamera } from '../../../core/map/camera';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { spacing } from '../../../theme';
 
-const MAX_SHEET_HEIGHT_FRACTION = 0.46;
+const MAX_SHEET_HEIGHT_FRACTION = 0.5;
 /** The accuracy chip at the top, and the legend at the bottom. */
 const CONTROLS_HEIGHT = 76;
 
@@ -21,13 +20,13 @@ export interface MapFraming {
 /** The Map tab's camera, which starts on the project's extent. */
 export function useMapFraming(isSheetOpen: boolean): MapFraming {
   const insets = useSafeAreaInsets();
-  const maxSheetHeight = Math.round(useWindowDimensions().height * MAX_SHEET_HEIGHT_FRACTION);
   const padding = {
     top: insets.top + CONTROLS_HEIGHT,
     bottom: CONTROLS_HEIGHT,
     horizontal: spacing.xxl,
   };
   const camera = useMapCamera(useActiveProject().extent, padding);
+  const maxSheetHeight = Math.round((camera.viewport?.height ?? 0) * MAX_SHEET_HEIGHT_FRACTION);
 
   return {
     camera,

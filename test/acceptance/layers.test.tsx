@@ -1,0 +1,276 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { buildForm } from '../factories/forms';
+import { buildFeature, buildPoint, buildSquare } from '../factories/layers';
+import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
+import { storeLayer } from '../fakeServer/layerRoutes';
+import { fillField, openTab, pressButton, pressControl } from '../pages/controls';
+import { getVisibleBounds, openMapTab, pressMap } from '../pages/mapPage';
+import { launchApp } from '../support/launchApp';
+import { createTestContext } from '../support/testContext';
+
+// Its nearest corner is 0.11 km north of SITE_LOCATION.
+const PARCEL_CENTER = { lat: -35.7105, lon: 150.1778 };
+const PARCEL = buildFeature(buildSquare(PARCEL_CENTER, 0.0005), {
+  address: '16 Ridge Road',
+  zone: 'Rural',
+});
+
+async function createLayerContext({ features = [PARCEL], role = 'surveyor' } = {}) {
+  const context = await createTestContext({ role });
+  const { fakeServer, projectId, form } = context;
+  const settings = { projectId, name: 'Parcels', labelProperty: 'address', formIds: [form.id] };
+  const layer = storeLayer(fakeServer.state, settings, features);
+  await context.services.syncService.runSync();
+  return { ...context, layer };
+}
+
+async function launchOfflineMap(options?) {
+  const context = await createLayerContext(options);
+  await context.services.layerService.downloader.downloadLayer(context.layer);
+  context.phone.network.setStatus('disconnected');
+  await launchLayersSheet(context);
+  return context;
+}
+
+async function launchLayersSheet({ phone }) {
+  await launchApp(phone);
+  await openMapTab();
+  await pressButton('Map layers');
+}
+
+async function setOpacity(percentage) {
+  await fireEventAsync(await screen.findByLabelText('Parcels opacity'), 'valueChange', percentage);
+}
+
+function findPolygon() {
+  return screen.findByTestId('Polygon');
+}
+
+describe('acceptance check 9: offline layer controls', () => {
+  it('draws the layer at 40% opacity', async () => {
+    await launchOfflineMap();
+
+    await setOpacity(40);
+
+    expect((await findPolygon()).props).toMatchObject({
+      strokeColor: '#d9480f66',
+      fillColor: '#d9480f1f',
+    });
+  });
+
+  it('hides the layer and shows it again', async () => {
+    await launchOfflineMap();
+    await findPolygon();
+
+    await pressControl('switch', 'Show Parcels');
+    expect(screen.queryByTestId('Polygon')).toBeNull();
+
+    await pressControl('switch', 'Show Parcels');
+    expect(await findPolygon()).toBeOnTheScreen();
+  });
+
+  it('fits the bounding box above the sheet on Pan to', async () => {
+    const features = [buildFeature(buildSquare({ lat: -34, lon: 151 }, 0.1))];
+    await launchOfflineMap({ features });
+
+    await pressButton('Pan to Parcels');
+
+    const { west, south, east, north } = getVisibleBounds();
+    expect([west, east]).toEqual([expect.closeTo(150.88, 1), expect.closeTo(151.12, 1)]);
+    expect(north).toBeGreaterThan(-33.9);
+    expect(south + 0.5 * (north - south)).toBeLessThan(-34.1);
+  });
+
+  it('shows the distance in kilometres', async () => {
+    await launchOfflineMap();
+
+    expect(await screen.findByText('0.11 km north')).toBeVisible();
+  });
+});
+
+describe('the Layers sheet', () => {
+  it('recomputes no geometry when the opacity changes', async () => {
+    await launchOfflineMap();
+    const { coordinates } = (await findPolygon()).props;
+
+    await setOpacity(40);
+
+    expect((await findPolygon()).props.coordinates).toBe(coordinates);
+  });
+
+  it('keeps the opacity after a restart', async () => {
+    const context = await launchOfflineMap();
+    await setOpacity(40);
+
+    await launchLayersSheet(context);
+
+    expect(await screen.findByText('40%')).toBeVisible();
+  });
+
+  it('updates the distance when the user walks inside a polygon', async () => {
+    const { phone } = await launchOfflineMap();
+
+    await act(async () => phone.location.reportPosition({ ...PARCEL_CENTER, accuracyM: 4 }));
+
+    expect(await screen.findByText('0 km · you are inside')).toBeVisible();
+  });
+
+  it('shows a dash for the distance without a fix', async () => {
+    const context = await launchOfflineMap();
+    context.phone.location.position = null;
+
+    await launchLayersSheet(context);
+    await findPolygon();
+
+    expect(screen.getByText('—')).toBeVisible();
+  });
+
+  it('downloads a layer that is not on the phone', async () => {
+    await launchLayersSheet(await createLayerContext());
+
+    await pressButton('Download Parcels');
+
+    expect(await findPolygon()).toBeOnTheScreen();
+  });
+});
+
+it('says so when the budget omits features', async () => {
+  await launchOfflineMap({ features: Array(601).fill(buildPoint(SITE_LOCATION)) });
+
+  expect(await screen.findByText(/^Only some of Parcels is drawn/)).toBeVisible();
+});
+
+describe('a tapped feature', () => {
+  async function tapParcel() {
+    await launchOfflineMap();
+    await findPolygon();
+    await pressMap({ lat: -35.7108, lon: 150.178 });
+  }
+
+  it('shows its properties and distance', async () => {
+    await tapParcel();
+
+    expect(await screen.findByText('Rural')).toBeVisible();
+    expect(screen.getByText('Parcels · 0.11 km north')).toBeVisible();
+  });
+
+  it('starts a survey with its label and position', async () => {
+    await tapParcel();
+
+    await pressButton('Start survey here');
+    await pressButton(/Test assessment/);
+
+    expect(await screen.findByDisplayValue('16 Ridge Road')).toBeVisible();
+    expect(screen.getByText(/35.71050° S, 150.17780° E/)).toBeVisible();
+  });
+});
+
+describe('the download prompt', () => {
+  it('downloads a layer of two forms once', async () => {
+    const { fakeServer, phone, projectId, layer } = await createLayerContext();
+    layer.formIds.push(fakeServer.publishForm(buildForm(projectId, { name: 'Rural losses' })).id);
+    await launchApp(phone);
+
+    await pressButton(/^Download now/);
+
+    await waitFor(() => expect(screen.getAllByText('Ready offline')).toHaveLength(2));
+    expect(fakeServer.requestLog.filter((entry) => entry.endsWith('geojson'))).toHaveLength(1);
+  });
+
+  it('stays dismissed until the layer has a new file', async () => {
+    const { fakeServer, phone, layer } = await createLayerContext();
+    await launchApp(phone);
+    await pressButton('Dismiss');
+    await waitFor(() => expect(screen.queryAllByText(/^Download 1 map layer/).length).toBe(0));
+
+    storeLayer(fakeServer.state, layer, [buildPoint(SITE_LOCATION)]);
+    await launchApp(phone);
+
+    expect(await screen.findByText(/^Download 1 map layer/)).toBeVisible();
+  });
+
+  it('offers an update for an outdated copy', async () => {
+    const { fakeServer, phone, services, layer } = await createLayerContext();
+    await services.layerService.downloader.downloadLayer(layer);
+    storeLayer(fakeServer.state, layer, [buildPoint(SITE_LOCATION)]);
+
+    await launchApp(phone);
+
+    expect(await screen.findByText(/^Update 1 map layer/)).toBeVisible();
+  });
+});
+
+describe('Admin: Layers', () => {
+  async function launchAdminLayers(fileContent = '') {
+    const context = await createLayerContext({ role: 'admin' });
+    context.phone.documentPicker.selectDocument(
+      'tanks.geojson',
+      'text/plain',
+      Buffer.from(fileContent),
+    );
+    await launchApp(context.phone);
+    await openTab('Admin');
+    await pressButton(/Layers/);
+    return { getServerLayer: () => context.fakeServer.state.layers.get(context.layer.id)?.layer };
+  }
+
+  it('reports the features that an upload skipped', async () => {
+    await launchAdminLayers(JSON.stringify({ features: [PARCEL, { geometry: null }] }));
+
+    await pressButton('Upload GeoJSON');
+
+    expect(await screen.findByText('Skipped 1 feature with no shape to draw.')).toBeVisible();
+  });
+
+  it('names the cause and the cure of a refusal', async () => {
+    await launchAdminLayers('<kml/>');
+
+    await pressButton('Upload GeoJSON');
+
+    expect(await screen.findByText(/isn’t GeoJSON.*export it as GeoJSON/)).toBeVisible();
+  });
+
+  it('saves the name, colour, label property and form links', async () => {
+    const { getServerLayer } = await launchAdminLayers();
+    await pressButton(/Parcels/);
+
+    await fillField('Layer name', 'Cadastre');
+    await pressControl('radio', 'Teal');
+    await pressButton('Label: address');
+    await pressControl('radio', /zone/);
+    await pressControl('checkbox', /Test assessment/);
+    await pressButton('Save layer');
+    await screen.findByText('Cadastre saved.');
+
+    expect(getServerLayer()).toMatchObject({
+      name: 'Cadastre',
+      style: { color: '#0b7285' },
+      labelProperty: 'zone',
+      formIds: [],
+    });
+  });
+
+  it('replaces the file of a layer', async () => {
+    const { getServerLayer } = await launchAdminLayers(
+      JSON.stringify({ features: [PARCEL, PARCEL] }),
+    );
+    await pressButton(/Parcels/);
+
+    await pressButton('Replace file');
+    await screen.findByText(/^File replaced/);
+
+    expect(getServerLayer().featureCount).toBe(2);
+  });
+
+  it('deletes a layer after confirmation', async () => {
+    const { getServerLayer } = await launchAdminLayers();
+    await pressButton(/Parcels/);
+
+    await pressButton('Delete layer');
+    await pressButton('Delete');
+    await screen.findByText('No layers yet');
+
+    expect(getServerLayer()).toBeUndefined();
+  });
+});
