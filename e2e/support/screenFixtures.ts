@@ -8,7 +8,8 @@ const ANIMATION_DURATION_MS = 600;
 const MIN_NOTCHED_PHONE_WIDTH = 375;
 
 // react-native-web prints these about library code that is correct on a phone.
-const PREVIEW_ONLY_WARNING = /useNativeDriver|pointerEvents is deprecated|"shadow\*" style props/;
+const PREVIEW_ONLY_WARNING =
+  /useNativeDriver|could not find scrollable ref|pointerEvents is deprecated|"shadow\*" style props/;
 
 const ACCESSIBILITY_RULES = [
   'aria-command-name',
