@@ -9,6 +9,7 @@ test('the form list and the builder', async ({ app, page, captureScreen }) => {
   const builder = new FormBuilderPage(app);
   await app.signInAs('admin');
   await builder.openFormList();
+  await app.getButton(/^Rural property losses,/).waitFor();
   await captureScreen('forms-list');
   await app.pressButton('Menu for form Rapid damage assessment');
   await captureScreen('forms-menu');

@@ -104,6 +104,27 @@ describe('building a form', () => {
     ]);
   });
 
+  it('deletes a field after a confirmation', async () => {
+    await launchWithEditedForm();
+    await pressButton('Menu for field Notes');
+
+    await pressButton(/Delete field/);
+    await pressButton('Delete');
+
+    expect(screen.queryByRole('button', { name: /^Notes,/ })).toBeNull();
+  });
+
+  it('expands a long list that was pasted into an option row', async () => {
+    await launchWithEditedForm();
+    await startField('Single choice', 'Zone');
+    const lines = Array.from({ length: 21 }, (_, index) => `Zone ${index + 1}`);
+    await fillField('Option 1', lines.join('\n'));
+
+    await pressButton('Show all 21 options');
+
+    expect(screen.getByLabelText('Option 21')).toHaveDisplayValue('Zone 21');
+  });
+
   it('links a layer', async () => {
     const { layer, ...context } = await launchWithLayer();
     await openForm();

@@ -76,7 +76,7 @@ export function describeRequirement(content: FieldContent): string {
   if (minCount !== null && minCount > 0) {
     return `Either way, surveyors must add at least ${minCount}`;
   }
-  return required ? 'Surveyors must answer to go on' : 'Surveyors can skip it';
+  return required ? 'Surveyors must answer to go on' : 'Off, so surveyors can skip it';
 }
 
 /** "Version 3 · 6 steps · 12 fields" or "Version 3 · Unsaved changes". */

@@ -51,13 +51,17 @@ export class FormEditor {
   }
 
   /** Resolves a conflict by turning the draft into a new, unpublished form. */
-  detachDraft(): void {
-    const { id, projectId, content } = this.getDraft();
-    const name = addNameSuffix(content.name, 'my version');
-    this.setDraft({
-      ...this.createNewDraft(projectId, { ...content, name, published: false }),
-      id,
-    });
+  async detachDraft(): Promise<void> {
+    if (this.submission === null) {
+      const { id, projectId, content } = this.getDraft();
+      const name = addNameSuffix(content.name, 'my version');
+      const copy = this.createNewDraft(projectId, { ...content, name, published: false });
+      this.store.setState({ draft: copy });
+      await this.context.database.runTransaction(async (transaction) => {
+        await saveFormDraft(transaction, copy);
+        await deleteFormDraft(transaction, id);
+      });
+    }
   }
 
   /** Resolves a conflict by dropping the draft's edits. */

@@ -72,11 +72,13 @@ export function FieldEditorScreen({ route }: FieldEditorScreenProps): ReactEleme
           label="Label"
           isRequired
           placeholder={`Such as ${FIELD_TYPE_APPEARANCES[field.type].example}`}
+          multiline
           enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
           autoFocus={field.label === ''}
           value={field.label}
           errorMessage={errors.label}
-          onChangeText={(label) => updateField({ label })}
+          onChangeText={(text) => updateField({ label: text.replace(/[\r\n]+/g, ' ') })}
         />
         <PickerField
           label="Type"

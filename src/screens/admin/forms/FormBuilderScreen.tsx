@@ -13,7 +13,7 @@ import { hasUnsavedChanges } from '../../../core/forms/formDraft';
 import { describeDraft, describeSave } from '../../../core/forms/formText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
-import { useToast } from '../../../hooks/useToast';
+import { useErrorToast, useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../platform/haptics';
 import { spacing } from '../../../theme';
 import { ConflictResolution } from './components/ConflictResolution';
@@ -32,6 +32,7 @@ function isConflictError(error: unknown): boolean {
 export function FormBuilderScreen(): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
   const { editor, draft } = useFormDraft();
   const autosaveError = useStore(editor.store, (state) => state.autosaveError);
@@ -76,7 +77,11 @@ export function FormBuilderScreen(): ReactElement {
       <StackHeader
         exitKind="close"
         title={draft.baseForm ? 'Edit form' : 'New form'}
-        subtitle={describeDraft(draft, isChanged)}
+        subtitle={
+          save.isError && autosaveError === null
+            ? 'Your changes are safe on this phone'
+            : describeDraft(draft, isChanged)
+        }
       />
       <ScreenBody ref={scrollViewRef}>
         <View ref={contentRef} style={[styles.content, save.isPending && styles.locked]}>
@@ -100,7 +105,7 @@ export function FormBuilderScreen(): ReactElement {
               isSheetOpen={isConflictSheetOpen}
               setIsSheetOpen={setIsConflictSheetOpen}
               onKeepBoth={() => {
-                editor.detachDraft();
+                editor.detachDraft().catch(showError);
                 handleSave();
               }}
               onDiscardEdits={() => editor.resetDraft(conflictingForm)}

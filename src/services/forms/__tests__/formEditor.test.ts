@@ -146,6 +146,17 @@ describe('a conflict', () => {
     expect(listServerVersionNames(context)).toEqual([['Test assessment', 'Theirs']]);
   });
 
+  it('keeps a detached draft when the original form is opened', async () => {
+    const context = await openSavedForm();
+    context.editor.updateContent({ name: 'Mine' });
+    await context.editor.detachDraft();
+
+    await context.services.formService.openListEntry(context.projectId, context.form.id);
+    context.editor.updateContent({ name: 'Original' });
+
+    expect(await listDraftNames(context)).toEqual(['Mine (my version)', 'Original']);
+  });
+
   it('downloads a version that is saved during the request', async () => {
     const { editor, fakeServer, form, services, projectId } = await openSavedForm();
     editor.updateContent({ name: 'Mine' });

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import { Notice, QueryContent, StateMessage } from '../../../../components/ui';
 import { getErrorMessage } from '../../../../core/errorMessages';
+import { getErrorCode } from '../../../../core/errors';
 import type { FormListEntry } from '../../../../core/forms/formList';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useLocalQuery } from '../../../../hooks/useLocalQuery';
@@ -22,7 +23,7 @@ interface FormListProps {
 export function FormList({ projectId, pullQuery }: FormListProps): ReactElement {
   const navigation = useNavigation();
   const showError = useErrorToast();
-  const isOnline = useIsOnline();
+  const isOnline = useIsOnline() && getErrorCode(pullQuery.error) !== 'no_connection';
   const { formService } = useUserServices();
   const [menuEntry, setMenuEntry] = useState<FormListEntry | null>(null);
   const entriesQuery = useLocalQuery({

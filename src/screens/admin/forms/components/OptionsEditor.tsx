@@ -10,6 +10,9 @@ import { NEXT_FIELD_PROPS } from '../../../auth/accountInputProps';
 import { PasteOptionsSheet } from './PasteOptionsSheet';
 import { ReorderSheet } from './ReorderSheet';
 
+// Hundreds of native inputs would delay opening the editor, and every keystroke in it.
+const COLLAPSED_ROW_COUNT = 20;
+
 interface OptionsEditorProps {
   options: string[];
   isMultiChoice: boolean;
@@ -27,7 +30,9 @@ export function OptionsEditor({
   const inputsRef = useRef<(Pick<TextInput, 'focus'> | null | undefined)[]>([]);
   const [openSheet, setOpenSheet] = useState<'paste' | 'reorder' | null>(null);
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
-  const rowErrors = errorMessage === undefined ? [] : listOptionErrors(options);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleOptions = isExpanded ? options : options.slice(0, COLLAPSED_ROW_COUNT);
+  const rowErrors = errorMessage === undefined ? [] : listOptionErrors(visibleOptions);
 
   function setOptions(nextOptions: string[]): void {
     const message = getOptionCountError(nextOptions.length);
@@ -39,6 +44,7 @@ export function OptionsEditor({
   }
 
   function handleAddRow(): void {
+    setIsExpanded(true);
     setAddedIndex(options.length);
     setOptions([...options, '']);
   }
@@ -66,7 +72,7 @@ export function OptionsEditor({
           />
         )}
       </View>
-      {options.map((option, index) => (
+      {visibleOptions.map((option, index) => (
         <View key={index} style={styles.column}>
           <InputBox
             {...NEXT_FIELD_PROPS}
@@ -95,6 +101,13 @@ export function OptionsEditor({
           <FieldError message={rowErrors[index]} />
         </View>
       ))}
+      {visibleOptions.length < options.length && (
+        <Button
+          variant="outlined"
+          label={`Show all ${options.length} options`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {!rowErrors.some(Boolean) && <FieldError message={errorMessage} />}
       <View style={styles.actions}>
         <Button variant="text" icon="plus" label="Add option" onPress={handleAddRow} />

@@ -60,7 +60,7 @@ export function ReorderSheet<Item>({
 }
 
 const useStyles = createStyles((palette) => ({
-  list: { gap: spacing.sm },
+  list: { gap: spacing.sm, paddingTop: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
