@@ -5,6 +5,7 @@ import { Screen, ScreenBody, StackHeader } from '../../components/layout';
 import { ErrorState, SkeletonList } from '../../components/ui';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useUserServices } from '../../hooks/useServices';
+import { useSurveyAttachments } from '../../hooks/useSurveyAttachments';
 import { DraftWizard } from './components/DraftWizard';
 import { LockedSurvey } from './components/LockedSurvey';
 import { SubmissionReceipt } from './components/SubmissionReceipt';
@@ -13,13 +14,14 @@ export function WizardScreen({ route }: StaticScreenProps<{ surveyId: string }>)
   const { surveyId } = route.params;
   const { surveyService } = useUserServices();
   const [submittedSurveyId, setSubmittedSurveyId] = useState<string | null>(null);
+  const { isLoading: areAttachmentsLoading } = useSurveyAttachments(surveyId);
   const { data, error, refetch } = useLocalQuery({
     queryKey: ['openedSurvey', surveyId],
     topics: ['surveys'],
     queryFn: () => surveyService.openSurvey(surveyId),
   });
 
-  if (!data) {
+  if (!data || areAttachmentsLoading) {
     return (
       <Screen>
         <StackHeader exitKind="close" title="Survey" />

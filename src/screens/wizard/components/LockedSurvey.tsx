@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar, Screen } from '../../../components/layout';
+import { ActionBar, Screen, ScreenBody } from '../../../components/layout';
 import { MapCard } from '../../../components/map/MapCard';
 import { SiteMap } from '../../../components/map/SiteMap';
+import { AnswerCards } from '../../../components/review/AnswerCards';
 import { ShareReportButton } from '../../../components/review/ShareReportButton';
 import { InitialsAvatar, ListRow, Notice } from '../../../components/ui';
 import { formatDateTime } from '../../../core/formatting/dates';
@@ -13,25 +14,19 @@ import { spacing } from '../../../theme';
 import { formatFailure } from '../../sync/queueText';
 import { LockedSurveyHeader } from './LockedSurveyHeader';
 import { RejectionNotice } from './RejectionNotice';
-import { ReviewStep } from './ReviewStep';
 import { SyncErrorActions } from './SyncErrorActions';
 
 const MAP_HEIGHT = 140;
 
 /** The read-only Review of a submitted survey, whether the user's or another person's. */
 export function LockedSurvey({ survey, form }: SurveyWithForm): ReactElement {
-  const { attachments, isLoading } = useSurveyAttachments(survey.id);
+  const { attachments } = useSurveyAttachments(survey.id);
   const { location, rejection, syncState, syncError } = survey;
 
   return (
     <Screen>
       <LockedSurveyHeader survey={survey} form={form} />
-      <ReviewStep
-        steps={form.steps}
-        content={survey}
-        attachments={attachments}
-        isLoading={isLoading}
-      >
+      <ScreenBody>
         {rejection && <RejectionNotice rejection={rejection} />}
         {syncState === 'pending' && (
           <Notice
@@ -62,7 +57,8 @@ export function LockedSurvey({ survey, form }: SurveyWithForm): ReactElement {
             />
           </View>
         </MapCard>
-      </ReviewStep>
+        <AnswerCards {...survey} steps={form.steps} attachments={attachments} />
+      </ScreenBody>
       {syncState === 'error' && <SyncErrorActions survey={survey} />}
       {syncState === 'uploaded' && (
         <ActionBar

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { FormStep } from '../../../api/types';
-import { Screen } from '../../../components/layout';
+import { Screen, ScreenBody } from '../../../components/layout';
+import { AnswerCards } from '../../../components/review/AnswerCards';
 import { Button } from '../../../components/ui';
 import { formatCount } from '../../../core/formatting/quantities';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
@@ -12,7 +13,6 @@ import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { useStepNavigation } from '../hooks/useStepNavigation';
 import { AccuracyWarningDialog } from './AccuracyWarningDialog';
 import { FailedPhotoNotice } from './FailedPhotoNotice';
-import { ReviewStep } from './ReviewStep';
 import { StepActions } from './StepActions';
 import { StepFields } from './StepFields';
 import { StepProgress } from './StepProgress';
@@ -43,7 +43,7 @@ export function Wizard({
   isSubmitting = false,
   onSubmit,
 }: WizardProps): ReactElement {
-  const { attachments, queuedPhotos, failedPhotos, isLoading } = useSurveyAttachments(surveyId);
+  const { attachments, queuedPhotos, failedPhotos } = useSurveyAttachments(surveyId);
   // Next counts the photos that are still processing. Submit waits for them.
   const countedAttachments = [...attachments, ...queuedPhotos];
   const isSavingPhotos = queuedPhotos.length > 0;
@@ -63,7 +63,7 @@ export function Wizard({
     <Button
       icon="send"
       label={isSavingPhotos ? `Saving ${formatCount(queuedPhotos.length, 'photo')}…` : 'Submit'}
-      isLoading={isLoading || isSavingPhotos || isSubmitting}
+      isLoading={isSavingPhotos || isSubmitting}
       onPress={navigation.submitIfValid}
     />
   );
@@ -78,21 +78,21 @@ export function Wizard({
         />,
       )}
       {isReview ? (
-        <ReviewStep
-          steps={steps}
-          content={editor.getContent()}
-          attachments={attachments}
-          isLoading={isLoading}
-          errors={listErrors()}
-          onEditStep={navigation.editStep}
-        >
+        <ScreenBody>
           {notice}
           <FailedPhotoNotice
             steps={steps}
             failedPhotos={failedPhotos}
             onEditStep={navigation.editStep}
           />
-        </ReviewStep>
+          <AnswerCards
+            {...editor.getContent()}
+            steps={steps}
+            attachments={attachments}
+            errors={listErrors()}
+            onEditStep={navigation.editStep}
+          />
+        </ScreenBody>
       ) : (
         <StepFields
           key={stepIndex}
