@@ -65,10 +65,7 @@ def upgrade() -> None:
         "change_counters",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"]),
         sa.PrimaryKeyConstraint("project_id"),
     )
     op.create_table(
@@ -78,10 +75,7 @@ def upgrade() -> None:
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("published", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_forms_project_id"), "forms", ["project_id"], unique=False)
@@ -100,10 +94,7 @@ def upgrade() -> None:
         sa.Column("revoked", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.CheckConstraint("uses <= max_uses", name="ck_invites_uses"),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"]),
         sa.PrimaryKeyConstraint("code"),
     )
     op.create_index(op.f("ix_invites_project_id"), "invites", ["project_id"], unique=False)
@@ -136,10 +127,7 @@ def upgrade() -> None:
         sa.Column("skipped_feature_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("updated_at", sqlmodel.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_layers_project_id"), "layers", ["project_id"], unique=False)
@@ -154,14 +142,8 @@ def upgrade() -> None:
         ),
         sa.Column("joined_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("removed_at", sqlmodel.UTCDateTime(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"],
-            ["users.id"],
-        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"]),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
         sa.PrimaryKeyConstraint("user_id", "project_id"),
     )
     op.create_index(op.f("ix_memberships_project_id"), "memberships", ["project_id"], unique=False)
@@ -170,10 +152,7 @@ def upgrade() -> None:
         sa.Column("token_hash", sqlmodel.AutoString(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"],
-            ["users.id"],
-        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
         sa.PrimaryKeyConstraint("token_hash"),
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
@@ -193,10 +172,7 @@ def upgrade() -> None:
         sa.Column("name", sqlmodel.AutoString(), nullable=False),
         sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["form_id"],
-            ["forms.id"],
-        ),
+        sa.ForeignKeyConstraint(["form_id"], ["forms.id"]),
         sa.PrimaryKeyConstraint("form_id", "version"),
     )
     op.create_table(
@@ -217,18 +193,9 @@ def upgrade() -> None:
         sa.Column("submitted_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("received_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["author_id"],
-            ["users.id"],
-        ),
-        sa.ForeignKeyConstraint(
-            ["form_id"],
-            ["forms.id"],
-        ),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["form_id"], ["forms.id"]),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
@@ -255,10 +222,7 @@ def upgrade() -> None:
         sa.Column("mime", sqlmodel.AutoString(), nullable=False),
         sa.Column("file_name", sqlmodel.AutoString(), nullable=True),
         sa.Column("stored_at", sqlmodel.UTCDateTime(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["survey_id"],
-            ["surveys.id"],
-        ),
+        sa.ForeignKeyConstraint(["survey_id"], ["surveys.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_attachments_survey_id"), "attachments", ["survey_id"], unique=False)
@@ -277,13 +241,9 @@ def upgrade() -> None:
         sa.Column("submitted_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("received_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["form_id", "form_version"],
-            ["form_versions.form_id", "form_versions.version"],
+            ["form_id", "form_version"], ["form_versions.form_id", "form_versions.version"]
         ),
-        sa.ForeignKeyConstraint(
-            ["survey_id"],
-            ["surveys.id"],
-        ),
+        sa.ForeignKeyConstraint(["survey_id"], ["surveys.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_submissions_survey_id"), "submissions", ["survey_id"], unique=False)
@@ -293,14 +253,8 @@ def upgrade() -> None:
         sa.Column("reason", sqlmodel.AutoString(), nullable=False),
         sa.Column("rejected_by_id", sa.Uuid(), nullable=False),
         sa.Column("rejected_at", sqlmodel.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["rejected_by_id"],
-            ["users.id"],
-        ),
-        sa.ForeignKeyConstraint(
-            ["submission_id"],
-            ["submissions.id"],
-        ),
+        sa.ForeignKeyConstraint(["rejected_by_id"], ["users.id"]),
+        sa.ForeignKeyConstraint(["submission_id"], ["submissions.id"]),
         sa.PrimaryKeyConstraint("submission_id"),
     )
     op.execute(CREATE_CHANGE_NUMBER_TRIGGER)
