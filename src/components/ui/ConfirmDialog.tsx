@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     maxHeight: '90%',
     alignSelf: 'center',
+    marginHorizontal: 0,
     borderRadius: radius.sheet,
   },
   scrollView: { marginTop: 0 },
