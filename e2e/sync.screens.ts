@@ -43,7 +43,21 @@ async function refuseSubmissions(app: AppPage, siteLabel: string, status: number
   );
 }
 
-test('a queue from offline to synced', async ({ app, page, context, server, captureScreen }) => {
+async function reconnectOnSlowLink(app: AppPage): Promise<void> {
+  const devtools = await app.page.context().newCDPSession(app.page);
+  await devtools.send('Network.enable');
+  await Promise.all([
+    app.setOffline(false),
+    devtools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: SLOW_UPLOAD_BYTES_PER_SECOND,
+    }),
+  ]);
+}
+
+test('a queue from offline to uploading', async ({ app, server, captureScreen }) => {
   await joinNewProject(app, server);
   await app.getText('All synced').waitFor();
   await captureScreen('sync-all-synced');
@@ -55,18 +69,17 @@ test('a queue from offline to synced', async ({ app, page, context, server, capt
     await addPdfFile(app, 'Documents');
   });
   await submitSurvey(app, '10 Ridge Road', () => addLibraryPhotos(app, 'Main building', 1));
+  for (const streetNumber of [12, 14, 16, 18]) {
+    await submitSurvey(app, `${streetNumber} Ridge Road`);
+  }
   await app.openTab('Sync');
+  await app.getText('Site plan.pdf').waitFor();
   await captureScreen('sync-offline-queued');
+  await app.pressButton(/^8 Ridge Road, shed Waiting/);
+  await captureScreen('sync-long-queue');
+  await app.pressButton(/^8 Ridge Road, shed Waiting/);
 
-  const devtools = await context.newCDPSession(page);
-  await devtools.send('Network.enable');
-  await devtools.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: -1,
-    uploadThroughput: SLOW_UPLOAD_BYTES_PER_SECOND,
-  });
-  await app.setOffline(false);
+  await reconnectOnSlowLink(app);
   await app.getText('Uploaded').first().waitFor({ timeout: 90_000 });
   await captureScreen('sync-uploading');
 });

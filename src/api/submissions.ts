@@ -4,7 +4,8 @@ import type { ApiClient } from './client';
 import { assertResponseShape } from './responses';
 import type { HistoryEntry, Survey, SurveyPage, SurveySubmission } from './types';
 
-export const PULL_PAGE_SIZE = 200;
+/** Small enough that parsing and storing one page does not freeze the screen. */
+export const PULL_PAGE_SIZE = 100;
 
 const confirmationSchema = z.object({
   submissionId: z.string(),

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -21,6 +22,8 @@ interface UploadProgress {
 interface SyncProgress extends UploadProgress {
   phase: SyncPhase;
   uploadingSurveyId: string | null;
+  /** The attachments whose upload has failed after sending bytes, in this run or an earlier one. */
+  interruptedIds: string[];
   /** Why the last run was incomplete, or null if it completed. */
   lastErrorCode: AppErrorCode | null;
 }
@@ -31,6 +34,7 @@ export function createSyncStore(): SyncStore {
   return createStore<SyncProgress>(() => ({
     phase: 'idle',
     uploadingSurveyId: null,
+    interruptedIds: [],
     lastErrorCode: null,
     uploadFractions: {},
     attachmentCount: 0,
@@ -73,10 +77,20 @@ export function reportUploadSuccess(store: SyncStore, attachment: LocalAttachmen
 }
 
 export function reportUploadFailure(store: SyncStore, attachment: LocalAttachment): void {
+  if (!(attachment.id in store.getState().uploadFractions)) {
+    return;
+  }
   reportUploadFraction(store, attachment, 0);
-  store.setState((state) => ({ uploadFractions: omit(state.uploadFractions, [attachment.id]) }));
+  store.setState((state) => ({
+    uploadFractions: omit(state.uploadFractions, [attachment.id]),
+    interruptedIds: union(state.interruptedIds, [attachment.id]),
+  }));
 }
 
 export function reportRunEnd(store: SyncStore, lastErrorCode: AppErrorCode | null): void {
-  store.setState({ ...store.getInitialState(), lastErrorCode });
+  store.setState(({ interruptedIds }) => ({
+    ...store.getInitialState(),
+    interruptedIds,
+    lastErrorCode,
+  }));
 }

@@ -80,7 +80,8 @@ describe('the Sync screen', () => {
 
     await openSyncTab(context);
 
-    expect(await screen.findByText('Waiting to send · 2 photos')).toBeVisible();
+    expect(await screen.findByText('Photo 2')).toBeVisible();
+    expect(screen.getByText('Waiting to send · 2 photos')).toBeVisible();
   });
 
   it('says when a failed upload is tried again', async () => {
@@ -90,6 +91,7 @@ describe('the Sync screen', () => {
 
     await openSyncTab(context);
 
+    await screen.findByText('Uploaded');
     expect(await screen.findByText(/^Trying again at/)).toBeVisible();
   });
 
@@ -162,7 +164,8 @@ describe('the Sync screen', () => {
     });
 
     afterEach(async () => {
-      await act(async () => upload.releaseRequest());
+      upload.releaseRequest();
+      await screen.findByText('All synced');
     });
 
     it('moves the bars of that photo and of the total', () => {

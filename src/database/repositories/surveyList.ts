@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { normalizeSearchText } from '../../core/formatting/text';
 import type { LocalAttachment, LocalSurvey, LocalSurveyStatus } from '../../core/surveys/survey';
@@ -86,20 +86,25 @@ export async function listSurveySummaries(
   return rows.map((row) => ({ ...row, coverPhoto: coverPhotosBySurveyId.get(row.id) ?? null }));
 }
 
+function countStatus(status: LocalSurveyStatus): SQL<number> {
+  return sql`count(*) FILTER (WHERE ${surveys.status} = ${status})`;
+}
+
 export async function countSurveysByStatus(
   executor: Executor,
   filter: SurveyScopeFilter,
 ): Promise<StatusCounts> {
-  const rows = await executor
-    .select({ status: surveys.status, surveyCount: count() })
+  // GROUP BY would sort every row of the project first.
+  const [counts] = await executor
+    .select({
+      draft: countStatus('draft'),
+      submitted: countStatus('submitted'),
+      synced: countStatus('synced'),
+      rejected: countStatus('rejected'),
+    })
     .from(surveys)
-    .where(matchScope(filter))
-    .groupBy(surveys.status);
-  const counts = { draft: 0, submitted: 0, synced: 0, rejected: 0 };
-  for (const { status, surveyCount } of rows) {
-    counts[status] = surveyCount;
-  }
-  return counts;
+    .where(matchScope(filter));
+  return counts ?? { draft: 0, submitted: 0, synced: 0, rejected: 0 };
 }
 
 /** Counts, across projects, the surveys that the server does not hold in full. */

@@ -17,6 +17,7 @@ const SERVER_FAULT = { reason: `The server couldn’t save it after ${MAX_ATTEMP
 const ADVICE_BY_CODE: Partial<Record<AppErrorCode, FailureAdvice>> = {
   no_connection: NO_ANSWER,
   timeout: NO_ANSWER,
+  body_timeout: NO_ANSWER,
   internal_error: SERVER_FAULT,
   database_unavailable: SERVER_FAULT,
   storage_unavailable: SERVER_FAULT,

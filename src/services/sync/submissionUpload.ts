@@ -56,7 +56,9 @@ export class SubmissionUpload {
     const dueItems = items.filter((item) => isAttemptDue(item, device.clock.getCurrentTime()));
     // Bytes in the socket's buffer report no progress, so on a slow link an upload can time out
     // while they drain. A retry therefore gets the whole link.
-    const concurrency = dueItems.some((item) => item.attempts > 0) ? 1 : MAX_PARALLEL_REQUESTS;
+    const { interruptedIds } = this.syncStore.getState();
+    const isRetry = dueItems.some(({ attachment }) => interruptedIds.includes(attachment.id));
+    const concurrency = isRetry ? 1 : MAX_PARALLEL_REQUESTS;
 
     const results = await mapWithConcurrency(dueItems, concurrency, ({ attachment }) =>
       this.attemptItem(attachment.id, () => this.sendAttachment(attachment)),
