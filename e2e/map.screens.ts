@@ -4,7 +4,7 @@ import { test } from './support/screenFixtures';
 test('the map and its layers', async ({ app, page, captureScreen }) => {
   const mapPage = new MapPage(app);
   await app.signInAs('surveyor');
-  await app.getButton(/^Download now/).waitFor();
+  await app.getButton(/^14 Ridge Road,/).waitFor();
   await captureScreen('layers-prompt');
   await app.openTab('Map');
   await app.pressButton('Map layers');
@@ -31,11 +31,13 @@ test('the map and its layers', async ({ app, page, captureScreen }) => {
 
   await app.pressButton('Pan to Fire extent');
   await captureScreen('map-layers');
-  await app.pressButton('Close map panel');
+  await page.reload();
+  await app.openTab('Map');
+  await mapPage.getLocationDot().waitFor();
   await captureScreen('map');
   await app.setOffline(true);
   await mapPage.recenterMap();
-  await mapPage.tapMap(60, -50);
+  await mapPage.tapMap(70, 50);
   await app.getButton('Start survey here').waitFor();
   await captureScreen('map-feature');
   await app.pressButton('Base map');

@@ -44,13 +44,17 @@ export class MapPage {
   async recenterMap(): Promise<void> {
     await this.app.getText('±4 m').waitFor();
     await this.app.pressButton('Recentre');
-    await this.app.page.getByRole('img', { name: 'Scale bar, 100 m' }).waitFor();
+    await this.app.page.getByRole('img', { name: 'Scale bar, 50 m' }).waitFor();
   }
 
-  /** Taps at an offset, in points, from the centre of the map. */
+  /** Taps the ground, under any pin, at an offset in points from the centre of the map. */
   async tapMap(offsetX: number, offsetY: number): Promise<void> {
-    const { x, y, width, height } = await this.app.page.locator('.leaflet-container').boundingBox();
-    await this.app.page.mouse.click(x + width / 2 + offsetX, y + height / 2 + offsetY);
+    const map = this.app.page.locator('.leaflet-container');
+    const { width, height } = await map.boundingBox();
+    await map.dispatchEvent('click', {
+      clientX: width / 2 + offsetX,
+      clientY: height / 2 + offsetY,
+    });
   }
 
   async openAdminLayers(): Promise<void> {

@@ -64,7 +64,7 @@ describe('acceptance check 9: offline layer controls', () => {
     await findPolygon();
 
     await pressControl('switch', 'Show Parcels');
-    expect(screen.queryByTestId('Polygon')).toBeNull();
+    expect(screen.queryByTestId('Polygon')).not.toBeOnTheScreen();
 
     await pressControl('switch', 'Show Parcels');
     expect(await findPolygon()).toBeOnTheScreen();

@@ -16,7 +16,7 @@ import { useColorScheme } from 'react-native';
 import { MAX_ZOOM } from '../../../src/core/map/camera';
 import type { BaseMap, MapAdapter, MapViewProps } from '../../../src/platform/map';
 import { location } from './location';
-import { createLocationLayers, createPinLayer, createShapeLayer } from './mapLayers';
+import { createLocationLayers, createPinLayer, createShapeLayer, GridLines } from './mapLayers';
 
 const GROUND_COLORS: Record<BaseMap, { light: string; dark: string }> = {
   standard: { light: '#e9eee2', dark: '#1f2b2c' },
@@ -112,9 +112,11 @@ function MapView(props: MapViewProps): ReactElement {
         maxZoom: MAX_ZOOM,
         zoomSnap: 0,
         zoomAnimation: false,
+        fadeAnimation: false,
         zoomControl: false,
         attributionControl: false,
       });
+      new GridLines({ tileSize: 64 }).addTo(createdMap);
       setLeafletMap(createdMap);
       return () => void createdMap.off('moveend').remove();
     },

@@ -9,6 +9,15 @@ const PIN_PATH = 'M15 39C11 31 2 23 2 14a13 13 0 0 1 26 0c0 9-9 17-13 25z';
 const SHADOW_STYLE = 'filter:drop-shadow(0 1px 2px rgba(20,29,38,.45))';
 const LOCATION_COLOR = lightPalette.tones.info.accent;
 
+/** Faint lines that make a pan visible on empty ground. */
+export class GridLines extends leaflet.GridLayer {
+  protected override createTile(): HTMLElement {
+    const tile = document.createElement('div');
+    tile.style.boxShadow = 'inset 1px 1px rgba(135, 148, 163, 0.14)';
+    return tile;
+  }
+}
+
 function toLatLngs(vertices: Vertex[]): leaflet.LatLngTuple[] {
   return vertices.map(({ latitude, longitude }) => [latitude, longitude]);
 }

@@ -21,7 +21,7 @@ export function createLayerStyle(options: StyleOptions): ShapeStyle {
     fillColor: applyOpacity(color, opacity * FILL_OPACITY_RATIO),
     strokeColor: applyOpacity(color, opacity),
     outlineWidth: 1.5,
-    lineWidth: 3,
+    lineWidth: 2.5,
     pointOutlineColor: applyOpacity('#ffffff', opacity),
     // Rounded, so that a pan to another latitude does not update every point.
     pointRadiusM: Number((POINT_RADIUS * metresPerPoint).toPrecision(2)),
@@ -31,7 +31,7 @@ export function createLayerStyle(options: StyleOptions): ShapeStyle {
 
 export function createHighlightStyle(color: string, metresPerPoint: number): ShapeStyle {
   const style = createLayerStyle({ color, opacity: 1, metresPerPoint, zIndex: TOP_Z_INDEX });
-  return { ...style, outlineWidth: 3, lineWidth: 6, pointRadiusM: style.pointRadiusM * 1.8 };
+  return { ...style, outlineWidth: 2.5, lineWidth: 6, pointRadiusM: style.pointRadiusM * 1.8 };
 }
 
 export function createExtentOverlay(extent: BoundingBox, color: string): MapOverlay {

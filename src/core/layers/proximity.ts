@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math';
+// It reads Flatbush's internal queue, which 4.9 lacks, so package.json pins both versions.
 import { around } from 'geoflatbush';
 
 import { type Coordinates, getDistanceM } from '../geometry/coordinates';

@@ -1,5 +1,4 @@
-import type { Coordinates } from '../geometry/coordinates';
-import { getDistanceM } from '../geometry/coordinates';
+import { type Coordinates, getDistanceM } from '../geometry/coordinates';
 import type { LocalSurveyStatus } from '../surveys/survey';
 import {
   type Camera,
@@ -70,12 +69,14 @@ export function selectSiteGroups(sites: SurveySite[], viewport: Viewport): SiteG
     : visibleSites.map((site) => ({ sites: [site], lat: site.lat, lon: site.lon }));
 }
 
-/** Returns the sites whose pins hide each other at `position`. */
+/** Returns the sites whose markers hide each other at `position`. */
 export function findOverlappingSites(
-  sites: SurveySite[],
+  groups: SiteGroup[],
   position: Coordinates,
   zoom: number,
 ): SurveySite[] {
   const radiusM = OVERLAP_DISTANCE * getMetresPerPoint({ center: position, zoom });
-  return sites.filter((site) => getDistanceM(position, site) <= radiusM);
+  return groups
+    .filter((group) => getDistanceM(position, group) <= radiusM)
+    .flatMap((group) => group.sites);
 }

@@ -77,7 +77,8 @@ function MapView({ ref, ...props }: MapViewProps): ReactElement {
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialCamera={toNativeCamera(props.initialCamera)}
-      mapType={MAP_TYPES[props.baseMap]}
+      // iOS reports readiness when it starts to render tiles, and `none` has no tiles.
+      mapType={isReady ? MAP_TYPES[props.baseMap] : 'standard'}
       maxZoomLevel={MAX_ZOOM}
       scrollEnabled={props.isInteractive}
       zoomEnabled={props.isInteractive}

@@ -1,10 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, View } from 'react-native';
 import { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 
 import type { Shape } from '../../core/map/shapes';
 import { radius, textVariants } from '../../theme';
 import type { MapPin, ShapeStyle } from '../map';
+
+// Android takes a circle's stroke width in pixels, and every other shape's in points.
+const CIRCLE_STROKE_SCALE = Platform.OS === 'android' ? PixelRatio.get() : 1;
 
 // A change to one layer or to the pins does not re-render the shapes of the others.
 const MemoizedCircle = memo(Circle);
@@ -24,7 +27,7 @@ export function renderShape(shape: Shape, style: ShapeStyle): ReactElement | und
             radius={style.pointRadiusM}
             fillColor={style.strokeColor}
             strokeColor={style.pointOutlineColor}
-            strokeWidth={style.outlineWidth}
+            strokeWidth={style.outlineWidth * CIRCLE_STROKE_SCALE}
             zIndex={style.zIndex}
           />
         )

@@ -31,6 +31,7 @@ describe('selectSiteGroups', () => {
 it('finds the sites at identical coordinates, but not their neighbour', () => {
   const [site, neighbour] = buildSites(2);
   const duplicate = { ...site, id: 'duplicate' };
+  const groups = selectSiteGroups([site, neighbour, duplicate], VIEWPORT);
 
-  expect(findOverlappingSites([site, neighbour, duplicate], site, 18)).toEqual([site, duplicate]);
+  expect(findOverlappingSites(groups, site, 18)).toEqual([site, duplicate]);
 });

@@ -73,7 +73,7 @@ export function DownloadSummaryCard({ layers }: DownloadSummaryCardProps): React
         <Notice
           tone="neutral"
           icon="wifi-off"
-          message="You’re offline. Downloads need a connection. Layers on this phone still work."
+          message="Downloads need a connection. Layers on this phone still work."
         />
       )}
     </MapCard>

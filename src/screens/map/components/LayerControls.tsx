@@ -6,7 +6,7 @@ import { LayerTile } from '../../../components/map/LayerTile';
 import { AppText, Button, Toggle } from '../../../components/ui';
 import { type LayerDisplay, type LocalLayer, needsDownload } from '../../../core/layers/localLayer';
 import { useOpenCopies } from '../../../hooks/useLayers';
-import { sizes, spacing, usePalette } from '../../../theme';
+import { applyOpacity, sizes, spacing, usePalette } from '../../../theme';
 import { ProximityText } from './ProximityText';
 
 /** Each step recolours every shape of the layer, so a full drag has only 20. */
@@ -33,7 +33,7 @@ function OpacitySlider({ layer, onChange }: OpacitySliderProps): ReactElement {
         step={OPACITY_STEP_PERCENT}
         tapToSeek
         minimumTrackTintColor={palette.primary}
-        maximumTrackTintColor={palette.outline}
+        maximumTrackTintColor={applyOpacity(palette.outline, 0.5)}
         thumbTintColor={palette.primary}
         onValueChange={(value) => onChange({ opacity: value / 100 })}
         style={styles.slider}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapButton } from '../../../components/map/MapButton';
+import { useBaseMap } from '../../../hooks/useBaseMap';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { applyOpacity, spacing, usePalette } from '../../../theme';
 import { BaseMapButton } from './BaseMapButton';
@@ -22,12 +23,12 @@ export function MapControls({
   onRecenter,
   children,
 }: MapControlsProps): ReactElement {
-  const scrimColor = applyOpacity(usePalette().surface, 0.45);
+  const scrimColor = applyOpacity(usePalette().surface, useBaseMap() === 'standard' ? 0 : 0.6);
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   return (
     <>
-      {/* Keeps the status bar readable over satellite imagery. */}
+      {/* Keeps the status bar readable over a base map that ignores the colour scheme. */}
       <View style={{ height: insets.top, backgroundColor: scrimColor }} />
       <View style={styles.controls}>
         <View style={[styles.column, styles.statuses]}>

@@ -8,11 +8,7 @@ import { getBounds } from '../../../core/geometry/bounds';
 import type { Coordinates } from '../../../core/geometry/coordinates';
 import { useBaseMap } from '../../../hooks/useBaseMap';
 import { useLayers } from '../../../hooks/useLayers';
-import {
-  type SelectedFeature,
-  useFeatureFinder,
-  useFeatureHighlight,
-} from '../hooks/useFeatureSelection';
+import { useFeatureHighlight, useFeatureSelection } from '../hooks/useFeatureSelection';
 import { useLayerDisplay } from '../hooks/useLayerDisplay';
 import { useMapFraming } from '../hooks/useMapFraming';
 import { useMapLocation } from '../hooks/useMapLocation';
@@ -26,7 +22,9 @@ import { OverlappingSurveysSheet } from './OverlappingSurveysSheet';
 
 export function ProjectMap(): ReactElement {
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
-  const [feature, setFeature] = useState<SelectedFeature | null>(null);
+  const layersQuery = useLayers();
+  const { layers, changeDisplay } = useLayerDisplay(layersQuery.data ?? []);
+  const { feature, selectFeature, clearFeature } = useFeatureSelection(layers);
   const framing = useMapFraming(isLayersSheetOpen || feature !== null);
   const { viewport } = framing.camera;
   const baseMap = useBaseMap();
@@ -35,17 +33,13 @@ export function ProjectMap(): ReactElement {
   const surveyPins = useSurveyPins(sitesQuery.data, framing);
   const { showsUserLocation, recenterMap } = useMapLocation(sitesQuery.data, framing);
 
-  const layersQuery = useLayers();
-  const { layers, changeDisplay } = useLayerDisplay(layersQuery.data ?? []);
   const { overlays, incompleteLayers } = useLayerOverlays(layers, viewport);
   const highlight = useFeatureHighlight(feature, viewport);
-  const findFeature = useFeatureFinder(layers);
   const failedQuery = [sitesQuery, layersQuery].find((query) => query.isError);
 
   function handleMapPress(tap: Coordinates): void {
-    const tappedFeature = viewport && findFeature(tap, viewport.zoom);
+    const tappedFeature = viewport && selectFeature(tap, viewport.zoom);
     setIsLayersSheetOpen(false);
-    setFeature(tappedFeature);
     // The sheet covers the lower half of the map.
     if (tappedFeature && tap.lat < viewport.center.lat) {
       framing.showBounds(getBounds([tap]), { maxZoom: viewport.zoom, hasSheet: true });
@@ -53,7 +47,7 @@ export function ProjectMap(): ReactElement {
   }
 
   function handleOpenLayers(): void {
-    setFeature(null);
+    clearFeature();
     setIsLayersSheetOpen(true);
   }
 
@@ -94,7 +88,7 @@ export function ProjectMap(): ReactElement {
           feature={feature}
           sites={sitesQuery.data ?? []}
           maxHeight={framing.maxSheetHeight}
-          onClose={() => setFeature(null)}
+          onClose={clearFeature}
         />
       )}
       {surveyPins.overlappingSites.length > 0 && (

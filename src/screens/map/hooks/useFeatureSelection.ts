@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { createHighlightStyle } from '../../../components/map/overlayStyle';
 import type { Coordinates } from '../../../core/geometry/coordinates';
@@ -19,15 +19,20 @@ export interface SelectedFeature {
   sitePosition: Coordinates;
 }
 
-/** Returns a function that finds the drawn feature under a tap. */
-export function useFeatureFinder(
-  layers: LocalLayer[],
-): (tap: Coordinates, zoom: number) => SelectedFeature | null {
+interface FeatureSelection {
+  feature: SelectedFeature | null;
+  /** Selects and returns the feature under `tap`. */
+  selectFeature: (tap: Coordinates, zoom: number) => SelectedFeature | null;
+  clearFeature: () => void;
+}
+
+export function useFeatureSelection(layers: LocalLayer[]): FeatureSelection {
+  const [feature, setFeature] = useState<SelectedFeature | null>(null);
   const { openCopies } = useOpenCopies(
     layers.filter((layer) => layer.isVisible && layer.opacity > 0),
   );
 
-  return function findFeature(tap, zoom) {
+  function findFeature(tap: Coordinates, zoom: number): SelectedFeature | null {
     const hit = findTappedPart(openCopies, tap, zoom);
     const layer = layers.find(({ id }) => id === hit?.source.layerId);
     if (!hit || !layer) {
@@ -41,6 +46,18 @@ export function useFeatureFinder(
       featureIndex: getFeatureIndex(copy.index, partIndex),
       sitePosition: getSitePosition(copy.index, partIndex, tap),
     };
+  }
+
+  // Updating or removing a layer ends the selection of its feature.
+  const isCurrent = openCopies.some(({ localPath }) => localPath === feature?.copy.localPath);
+  return {
+    feature: isCurrent ? feature : null,
+    selectFeature(tap, zoom) {
+      const tappedFeature = findFeature(tap, zoom);
+      setFeature(tappedFeature);
+      return tappedFeature;
+    },
+    clearFeature: () => setFeature(null),
   };
 }
 

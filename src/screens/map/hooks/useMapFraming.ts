@@ -6,7 +6,7 @@ import { fitCamera } from '../../../core/map/camera';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { spacing } from '../../../theme';
 
-const MAX_SHEET_HEIGHT_FRACTION = 0.5;
+const MAX_SHEET_HEIGHT_FRACTION = 0.54;
 /** The accuracy chip at the top, and the legend at the bottom. */
 const CONTROLS_HEIGHT = 76;
 

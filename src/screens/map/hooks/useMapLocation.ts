@@ -3,14 +3,12 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { getBounds } from '../../../core/geometry/bounds';
+import { SITE_ZOOM } from '../../../core/map/camera';
 import type { SurveySite } from '../../../core/map/surveyPins';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { useAppServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import type { MapFraming } from './useMapFraming';
-
-/** Shows a few streets. */
-const NEIGHBOURHOOD_ZOOM = 16;
 
 interface MapLocation {
   showsUserLocation: boolean;
@@ -31,7 +29,7 @@ export function useMapLocation(sites: SurveySite[] | undefined, framing: MapFram
   const showUserAndSites = useEffectEvent(() => {
     const { fix } = locationService.store.getState();
     if (fix && sites) {
-      framing.showBounds(getBounds([fix, ...sites]), { maxZoom: NEIGHBOURHOOD_ZOOM });
+      framing.showBounds(getBounds([fix, ...sites]));
     }
   });
   useEffect(() => {
@@ -43,7 +41,7 @@ export function useMapLocation(sites: SurveySite[] | undefined, framing: MapFram
   function recenterMap(): void {
     const { fix } = locationService.store.getState();
     if (fix) {
-      const maxZoom = Math.max(NEIGHBOURHOOD_ZOOM, viewport?.zoom ?? 0);
+      const maxZoom = Math.max(SITE_ZOOM, viewport?.zoom ?? 0);
       framing.showBounds(getBounds([fix]), { maxZoom });
     } else {
       framing.showBounds(extent);

@@ -63,15 +63,15 @@ export function useSurveyPins(sites: SurveySite[] | undefined, framing: MapFrami
     if (!group || !viewport) {
       return;
     }
-    if (group.sites.length === 1) {
-      const pinnedSites = groups.flatMap(({ sites }) => (sites.length === 1 ? sites : []));
-      const tappedSites = findOverlappingSites(pinnedSites, group, viewport.zoom);
-      return tappedSites.length > 1 ? setOverlappingSites(tappedSites) : openSurvey(pinId);
-    }
-    if (Math.round(viewport.zoom) < MAX_ZOOM) {
+    if (group.sites.length > 1 && Math.round(viewport.zoom) < MAX_ZOOM) {
       framing.showBounds(getBounds(group.sites), { maxZoom: MAX_ZOOM });
+      return;
+    }
+    const tappedSites = findOverlappingSites(groups, group, viewport.zoom);
+    if (tappedSites.length > 1) {
+      setOverlappingSites(tappedSites);
     } else {
-      setOverlappingSites(group.sites);
+      openSurvey(pinId);
     }
   }
 
