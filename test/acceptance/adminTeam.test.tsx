@@ -55,7 +55,7 @@ describe('Admin home', () => {
 
     await act(async () => context.phone.network.setStatus('disconnected'));
 
-    expect(await screen.findByText(/^You’re offline. Last updated today/)).toBeVisible();
+    expect(await screen.findByText(/^Last updated today/)).toBeVisible();
   });
 
   it('closes the admin screens when the server refuses the role', async () => {
@@ -78,7 +78,7 @@ describe('Team', () => {
 
     await launchAdminScreen(context, 'Team');
 
-    expect(await findButton(/^Test User 2, Surveyor, 1 survey, Latest today at/)).toBeVisible();
+    expect(await findButton(/^Test User 2, Surveyor, 1 survey, Last sent today at/)).toBeVisible();
   });
 
   it('promotes a surveyor', async () => {

@@ -9,6 +9,9 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
 
+const OFFLINE_APPEARANCE = { tone: 'info', icon: 'wifi-off', title: 'You’re offline' } as const;
+const FAILURE_APPEARANCE = { tone: 'warning', title: 'This didn’t refresh' } as const;
+
 interface StaleDataNoticeProps {
   query: Pick<UseQueryResult, 'dataUpdatedAt' | 'error' | 'isRefetchError'>;
   /** Adds the gap that a list leaves out below its header. */
@@ -30,15 +33,10 @@ export function StaleDataNotice({
   const updateTime = formatDayAndTime(new Date(query.dataUpdatedAt).toISOString(), now);
   return (
     <View style={isListHeader && styles.listHeader}>
-      {isOffline ? (
-        <Notice
-          tone="info"
-          icon="wifi-off"
-          message={`You’re offline. Last updated ${updateTime}.`}
-        />
-      ) : (
-        <Notice tone="warning" message={`This didn’t refresh. Last updated ${updateTime}.`} />
-      )}
+      <Notice
+        {...(isOffline ? OFFLINE_APPEARANCE : FAILURE_APPEARANCE)}
+        message={`Last updated ${updateTime}`}
+      />
     </View>
   );
 }

@@ -37,7 +37,7 @@ export function EstimateNotice({ query, format }: EstimateNoticeProps): ReactEle
       tone="info"
       icon="file-download-outline"
       title={format === 'zip' ? `${size} · ${attachments}` : size}
-      message="Any rejected surveys are included and marked."
+      message="Includes any rejected surveys."
     />
   );
 }

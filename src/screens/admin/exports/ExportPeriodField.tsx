@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField, LabelledField, SegmentedControl } from '../../../components/ui';
 import { type DayRange, moveRangeEnd } from '../../../core/admin/dayRange';
+import { spacing } from '../../../theme';
 
 const PERIOD_OPTIONS = [
   { value: 'allTime', label: 'All time' },
   { value: 'today', label: 'Today' },
   { value: 'custom', label: 'Dates' },
+] as const;
+
+const RANGE_ENDS = [
+  { end: 'firstDay', label: 'First day' },
+  { end: 'lastDay', label: 'Last day' },
 ] as const;
 
 export interface ExportPeriod {
@@ -38,19 +45,23 @@ export function ExportPeriodField({ period, onChange }: ExportPeriodFieldProps):
         />
       </LabelledField>
       {kind === 'custom' && (
-        <>
-          <DateField
-            label="First day"
-            value={customRange.firstDay}
-            onChange={(day) => handleDayChange('firstDay', day)}
-          />
-          <DateField
-            label="Last day"
-            value={customRange.lastDay}
-            onChange={(day) => handleDayChange('lastDay', day)}
-          />
-        </>
+        <View style={styles.days}>
+          {RANGE_ENDS.map(({ end, label }) => (
+            <View key={end} style={styles.day}>
+              <DateField
+                label={label}
+                value={customRange[end]}
+                onChange={(day) => handleDayChange(end, day)}
+              />
+            </View>
+          ))}
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: -spacing.sm },
+  day: { flexGrow: 1, flexBasis: 164 },
+});

@@ -29,7 +29,7 @@ export function ReviewListScreen(): ReactElement {
     <StateMessage
       icon="magnify"
       title="No surveys match"
-      message="Try another site or person, or clear the filters."
+      message="Try other words, or clear the filters."
       secondaryAction={{ label: 'Clear filters', onPress: handleClear }}
     />
   ) : (

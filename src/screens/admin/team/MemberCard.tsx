@@ -18,7 +18,10 @@ function describeActivity({ surveyCount, lastSubmittedAt }: Member, now: Date): 
   if (lastSubmittedAt === null) {
     return ['No surveys yet'];
   }
-  return [formatCount(surveyCount, 'survey'), `Latest ${formatDayAndTime(lastSubmittedAt, now)}`];
+  return [
+    formatCount(surveyCount, 'survey'),
+    `Last sent ${formatDayAndTime(lastSubmittedAt, now)}`,
+  ];
 }
 
 interface MemberCardProps {
