@@ -40,6 +40,7 @@ test('the form list and the builder', async ({ app, page, captureScreen }) => {
   await app.pressButton('Close');
   await captureScreen('builder-leave');
   await app.pressButton(/^Finish later/);
+  await app.getText('Unsaved changes').scrollIntoViewIfNeeded();
   await captureScreen('forms-list-offline');
   await app.pressButton('New form');
   await captureScreen('forms-new-offline');
@@ -96,6 +97,7 @@ test('a first form in an empty project', async ({ app, page, server, captureScre
   await captureScreen('builder-fields-refused');
   await app.pressButton('Close');
   await app.pressButton(/^Finish later/);
+  await app.getText('Only on this phone').waitFor();
   await captureScreen('forms-list-long-name');
 });
 

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import type { FieldType, FormCreate, FormField, FormStep } from '../../api/types';
+import type { FieldType, FormCreate, FormField } from '../../api/types';
 import { isAttachmentType } from '../surveys/fieldValidation';
 import { parseNumberInput } from '../surveys/numberInput';
 

@@ -6,23 +6,16 @@ import { useRefreshControl } from '../../../components/layout/useRefreshControl'
 import { ProjectSwitcherSheet } from '../../../components/ProjectSwitcherSheet';
 import { Button, SectionTitle } from '../../../components/ui';
 import { useActiveProject } from '../../../hooks/useActiveProject';
-import { useUserServices } from '../../../hooks/useServices';
 import { FormList } from '../forms/components/FormList';
 import { NewFormSheet } from '../forms/components/NewFormSheet';
-import { useAdminQuery } from '../hooks/useAdminQuery';
+import { useFormPull } from '../forms/hooks/useFormPull';
 import { ProjectCard } from './components/ProjectCard';
 
 export function ProjectsAndFormsScreen(): ReactElement {
   const navigation = useNavigation();
   const project = useActiveProject();
-  const { formService, layerService } = useUserServices();
   const [openSheet, setOpenSheet] = useState<'projects' | 'newForm' | null>(null);
-  const pullQuery = useAdminQuery({
-    queryKey: ['formPull'],
-    fetchData: (_api, projectId) =>
-      Promise.all([formService.pullForms(projectId), layerService.pullLayers(projectId)]),
-  });
-  const refreshControl = useRefreshControl(pullQuery.refetch);
+  const refreshControl = useRefreshControl(useFormPull().refetch);
 
   return (
     <Screen>
@@ -51,7 +44,7 @@ export function ProjectsAndFormsScreen(): ReactElement {
         />
         <ProjectCard project={project} />
         <SectionTitle title="Forms" />
-        <FormList projectId={project.id} pullQuery={pullQuery} />
+        <FormList projectId={project.id} />
       </ScreenBody>
       <ActionBar
         primary={<Button icon="plus" label="New form" onPress={() => setOpenSheet('newForm')} />}

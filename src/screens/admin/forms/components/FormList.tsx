@@ -1,7 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useState } from 'react';
 
+import { useFormPull } from '../hooks/useFormPull';
+import { FormCard } from './FormCard';
+import { FormMenu } from './FormMenu';
 import { Notice, QueryContent, StateMessage } from '../../../../components/ui';
 import { getErrorMessage } from '../../../../core/errorMessages';
 import { getErrorCode } from '../../../../core/errors';
@@ -10,19 +12,16 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useLocalQuery } from '../../../../hooks/useLocalQuery';
 import { useUserServices } from '../../../../hooks/useServices';
 import { useErrorToast } from '../../../../hooks/useToast';
-import { FormCard } from './FormCard';
-import { FormMenu } from './FormMenu';
 
 interface FormListProps {
   projectId: string;
-  /** The request that refreshes the downloaded forms. */
-  pullQuery: UseQueryResult;
 }
 
 /** The project's downloaded forms and unsaved drafts, which stay editable offline. */
-export function FormList({ projectId, pullQuery }: FormListProps): ReactElement {
+export function FormList({ projectId }: FormListProps): ReactElement {
   const navigation = useNavigation();
   const showError = useErrorToast();
+  const pullQuery = useFormPull();
   const isOnline = useIsOnline() && getErrorCode(pullQuery.error) !== 'no_connection';
   const { formService } = useUserServices();
   const [menuEntry, setMenuEntry] = useState<FormListEntry | null>(null);
