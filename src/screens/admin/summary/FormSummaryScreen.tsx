@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { FieldSummaryCard } from './FieldSummaryCard';
 import { fetchFormSummary } from '../../../api/exports';
 import type { FieldSummary, FormSummary } from '../../../api/types';
 import { ScreenBody } from '../../../components/layout';
@@ -20,7 +21,6 @@ import { type FormSelection, FormSelectionScreen } from '../components/FormSelec
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useAdminQuery } from '../hooks/useAdminQuery';
 import { useToday } from '../hooks/useToday';
-import { FieldSummaryCard } from './FieldSummaryCard';
 
 const PERIOD_OPTIONS = [
   { value: 'today', label: 'Today' },
