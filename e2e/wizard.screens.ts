@@ -1,6 +1,8 @@
+import { FormBuilderPage } from './pages/formBuilderPage';
 import { addLibraryPhotos, addPdfFile } from './pages/photoField';
 import { WizardPage } from './pages/wizardPage';
 import { test } from './support/screenFixtures';
+import { buildField, buildStep } from '../test/factories/forms';
 
 const LONG_SITE_LABEL =
   'Lot 214, “Wirrimbirra”, 1180 Old Upper Wattle Creek Road, the shearers’ quarters';
@@ -46,6 +48,7 @@ test('a survey from Site to Submit', async ({ app, page, captureScreen }) => {
   await captureScreen('wizard-submitted');
   await app.pressButton('Done');
   await wizard.openSurvey('16 Ridge Road');
+  await app.getText('Waiting to upload').waitFor();
   await captureScreen('wizard-locked-pending');
 
   await page.route(/\/surveys\/[\w-]+$/, (route) =>
@@ -110,4 +113,44 @@ test('received surveys', async ({ app, page, captureScreen }) => {
   await captureScreen('wizard-rejected');
   await wizard.editStep('Site');
   await captureScreen('wizard-edit-from-review');
+});
+
+test('a form preview, a long option list and a full disk', async ({ app, page, captureScreen }) => {
+  const wizard = new WizardPage(app);
+  const options = Array.from({ length: 120 }, (_, index) => `Paddock ${index + 1}`);
+  const steps = [buildStep([buildField({ label: 'Paddock', type: 'single_choice', options })])];
+  await page.route(/\/forms$/, async (route) => {
+    const response = await route.fetch();
+    const forms = await response.json();
+    await route.fulfill({ response, json: forms.map((form) => ({ ...form, steps })) });
+  });
+  await app.signInAs('admin');
+  const formBuilder = new FormBuilderPage(app);
+  await formBuilder.openFormList();
+  await formBuilder.openForm('Rapid damage assessment');
+  await app.pressButton('Preview');
+  await app.pressButton('Skip step');
+  await captureScreen('wizard-form-preview');
+  await app.pressButton('Skip step');
+  await captureScreen('wizard-review-incomplete');
+  await page.reload();
+
+  await wizard.startSurvey();
+  await wizard.completeSiteStep('18 Ridge Road');
+  await app.pressButton('Paddock: Choose from 120 options');
+  await captureScreen('wizard-option-sheet');
+  await app.fillField('Search options', 'paddock 12');
+  await captureScreen('wizard-option-search');
+
+  // The preview's SQLite runs in a worker.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+  await wizard.chooseOption('Paddock', 'Paddock 120');
+  await app.getText('Not saved').waitFor();
+  await captureScreen('wizard-save-failed');
+  await wizard.closeWizard();
+  await captureScreen('wizard-leave-unsaved-dialog');
 });

@@ -29,7 +29,6 @@ jest.mock('expo-haptics', () => ({
 jest.mock('../../src/components/ui/AppText', () => ({
   AppText: jest.fn(jest.requireActual('../../src/components/ui/AppText').AppText),
 }));
-jest.mock('../../src/platform/native/DatePicker', () => ({ DatePicker: () => null }));
 
 const ownerField = buildField({ id: 'owner', label: 'Owner', required: true });
 const slopeField = buildField({ id: 'slope', label: 'Slope', type: 'number', min: -60, max: 60 });

@@ -2,7 +2,7 @@ import type { FormField, FormStep, Location } from '../../api/types';
 import { MAX_NAME_LENGTH } from '../limits';
 import { getViolationMessage } from './answerText';
 import { validateField } from './fieldValidation';
-import { type Answers, type DraftContent, getAnswer, SITE_STEP_INDEX } from './survey';
+import { type Answers, type DraftContent, getAnswer } from './survey';
 
 export const MAX_ACCEPTED_ACCURACY_M = 50;
 

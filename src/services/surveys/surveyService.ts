@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
 
+import { DraftEditor } from './draftEditor';
 import type { Form } from '../../api/types';
 import { AppError, logError } from '../../core/errors';
 import { MAX_NAME_LENGTH } from '../../core/limits';
@@ -35,7 +36,6 @@ import {
 import type { AttachmentServices } from '../attachments/attachmentServices';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
 import { queueSubmission } from '../sync/outboxTransitions';
-import { DraftEditor } from './draftEditor';
 
 export type DraftSite = Partial<Pick<DraftContent, 'siteLabel' | 'location'>>;
 

@@ -7,12 +7,6 @@ import { pressButton } from '../../../../test/pages/controls';
 import { lightTheme } from '../../../theme';
 import { DatePicker } from '../DatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
-}));
-
 jest.useFakeTimers();
 
 const INITIAL_DATE = new Date(2027, 0, 8, 11, 4);

@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { AccuracyWarningDialog } from './AccuracyWarningDialog';
+import { FailedPhotoNotice } from './FailedPhotoNotice';
+import { StepActions } from './StepActions';
+import { StepFields } from './StepFields';
+import { StepProgress } from './StepProgress';
 import type { FormStep } from '../../../api/types';
 import { Screen, ScreenBody } from '../../../components/layout';
 import { AnswerCards } from '../../../components/review/AnswerCards';
@@ -11,11 +16,6 @@ import { listSurveyErrors, type SurveyError } from '../../../core/surveys/survey
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { useStepNavigation } from '../hooks/useStepNavigation';
-import { AccuracyWarningDialog } from './AccuracyWarningDialog';
-import { FailedPhotoNotice } from './FailedPhotoNotice';
-import { StepActions } from './StepActions';
-import { StepFields } from './StepFields';
-import { StepProgress } from './StepProgress';
 
 function omitAttachmentFields(step: FormStep): FormStep {
   return { ...step, fields: step.fields.filter((field) => !isAttachmentType(field.type)) };

@@ -2,12 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { CoordinatesSheet } from './CoordinatesSheet';
+import { GpsStatus } from './GpsStatus';
+import { PinPlacementModal } from './PinPlacementModal';
+import { SavedLocationRow } from './SavedLocationRow';
 import type { Location } from '../../../../api/types';
 import {
   Button,
   Card,
   ConfirmDialog,
-  ErrorNotice,
   IconButton,
   LabelledField,
   type LabelledFieldProps,
@@ -15,12 +18,9 @@ import {
 import { formatDistance } from '../../../../core/formatting/quantities';
 import { type Coordinates, getDistanceM } from '../../../../core/geometry/coordinates';
 import { useAppServices } from '../../../../hooks/useServices';
-import { playCaptureHaptic, playErrorHaptic } from '../../../../platform/haptics';
+import { useErrorToast } from '../../../../hooks/useToast';
+import { playCaptureHaptic } from '../../../../platform/haptics';
 import { createStyles, getEmphasisBorder, radius, spacing } from '../../../../theme';
-import { CoordinatesSheet } from './CoordinatesSheet';
-import { GpsStatus } from './GpsStatus';
-import { PinPlacementModal } from './PinPlacementModal';
-import { SavedLocationRow } from './SavedLocationRow';
 
 /** A fix further than this from the saved location suggests that the surveyor has left the site. */
 const MAX_UNCONFIRMED_MOVE_M = 100;
@@ -42,6 +42,7 @@ export function LocationField({
   ...fieldProps
 }: LocationFieldProps): ReactElement {
   const styles = useStyles();
+  const showError = useErrorToast();
   const { locationService } = useAppServices();
   const [manualEntry, setManualEntry] = useState<'pin' | 'coordinates' | null>(null);
   const [distantFix, setDistantFix] = useState<Location | null>(null);
@@ -99,16 +100,13 @@ export function LocationField({
           />
         )}
         <GpsStatus savedLocation={location} />
-        <ErrorNotice error={capture.error} />
         <Button
           variant="outlined"
           icon="crosshairs-gps"
           label={capture.isPending ? 'Waiting for GPS…' : captureLabel}
           accessibilityLabel={`${captureLabel}: ${fieldProps.label}`}
           isLoading={capture.isPending}
-          onPress={() =>
-            capture.mutate(undefined, { onSuccess: handleFix, onError: playErrorHaptic })
-          }
+          onPress={() => capture.mutate(undefined, { onSuccess: handleFix, onError: showError })}
         />
         <View style={styles.manualActions}>
           <Button
