@@ -22,6 +22,7 @@ import {
 } from '../../../core/forms/formText';
 import { createField, upsertField } from '../../../core/forms/stepEditing';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
+import { useToast } from '../../../hooks/useToast';
 import { playErrorHaptic } from '../../../platform/haptics';
 
 /** If the draft has no `fieldId`, the first edit adds a field of `type` to the step `stepId`. */
@@ -35,6 +36,7 @@ type FieldEditorScreenProps = StaticScreenProps<{
 export function FieldEditorScreen({ route }: FieldEditorScreenProps): ReactElement {
   const { stepId, fieldId, type: initialType } = route.params;
   const navigation = useNavigation();
+  const showToast = useToast();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { draft, steps, setSteps } = useFormDraft();
   const [areErrorsVisible, setAreErrorsVisible] = useState(() =>
@@ -52,13 +54,16 @@ export function FieldEditorScreen({ route }: FieldEditorScreenProps): ReactEleme
 
   function handleDone(): void {
     Keyboard.dismiss();
-    if (Object.keys(getFieldErrors(field)).length === 0) {
+    const [firstError] = Object.values(getFieldErrors(field));
+    if (firstError === undefined) {
       navigation.goBack();
       return;
     }
     playErrorHaptic();
     setAreErrorsVisible(true);
     scrollViewRef.current?.scrollTo({ y: 0 });
+    // The marked input can be below the visible part of a long field.
+    showToast({ message: firstError });
   }
 
   return (
