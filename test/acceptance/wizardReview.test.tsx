@@ -103,6 +103,14 @@ describe('Review', () => {
     expect(listSubmissions(fakeServer)).toHaveLength(1);
   });
 
+  it('disables Submit for the second tap of a double tap on Next', async () => {
+    await launchDraft([buildField()]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+
   it('offers the next survey on the same form after Submit', async () => {
     await launchReview();
     await pressSubmit();

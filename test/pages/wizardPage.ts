@@ -36,7 +36,7 @@ export async function typeCoordinates(text: string, fieldLabel = 'Location'): Pr
   await fillField('Latitude and longitude', text);
 }
 
-/** Submit is disabled while photos are processed. */
+/** Submit is disabled just after Review opens, and while photos are processed. */
 export function findSubmitButton() {
   return screen.findByRole('button', { name: 'Submit', disabled: false });
 }

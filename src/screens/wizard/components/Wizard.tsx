@@ -5,11 +5,10 @@ import { FailedPhotoNotice } from './FailedPhotoNotice';
 import { StepActions } from './StepActions';
 import { StepFields } from './StepFields';
 import { StepProgress } from './StepProgress';
+import { SubmitButton } from './SubmitButton';
 import type { FormStep } from '../../../api/types';
 import { Screen, ScreenBody } from '../../../components/layout';
 import { AnswerCards } from '../../../components/review/AnswerCards';
-import { Button } from '../../../components/ui';
-import { formatCount } from '../../../core/formatting/quantities';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
 import { getReviewStepIndex } from '../../../core/surveys/survey';
 import { listSurveyErrors, type SurveyError } from '../../../core/surveys/surveyValidation';
@@ -46,7 +45,6 @@ export function Wizard({
   const { attachments, queuedPhotos, failedPhotos } = useSurveyAttachments(surveyId);
   // Next counts the photos that are still processing. Submit waits for them.
   const countedAttachments = [...attachments, ...queuedPhotos];
-  const isSavingPhotos = queuedPhotos.length > 0;
 
   function listErrors(): SurveyError[] {
     const checkedSteps = surveyId === null ? steps.map(omitAttachmentFields) : steps;
@@ -60,10 +58,9 @@ export function Wizard({
   const isReview = stepIndex === reviewStepIndex;
 
   const submitButton = (
-    <Button
-      icon="send"
-      label={isSavingPhotos ? `Saving ${formatCount(queuedPhotos.length, 'photo')}…` : 'Submit'}
-      isLoading={isSavingPhotos || isSubmitting}
+    <SubmitButton
+      queuedPhotoCount={queuedPhotos.length}
+      isSubmitting={isSubmitting}
       onPress={navigation.submitIfValid}
     />
   );
