@@ -8,6 +8,7 @@ import orjson
 from fastapi import Depends, Request
 from sqlalchemy import URL, Column, CursorResult, Enum, Executable, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.util import immutabledict
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -73,18 +74,21 @@ async def release_connection(session: AsyncSession) -> None:
     await session.commit()
 
 
-async def get_session_factory(request: Request) -> SessionFactory:
-    session_factory: SessionFactory = request.app.state.session_factory
-    return session_factory
-
-
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    session_factory = await get_session_factory(request)
+    session_factory: SessionFactory = request.app.state.session_factory
     async with session_factory() as session:
         yield session
 
 
-SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
 # Function scope closes the session before the response is sent, so a slow download holds no
 # connection. Services commit explicitly; anything uncommitted is rolled back.
 SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def enable_autocommit(session: SessionDep) -> None:
+    session.execution_options = immutabledict(isolation_level="AUTOCOMMIT")
+
+
+# For a frequent route whose statements need no lock or atomicity between them. It saves the round
+# trips of BEGIN and ROLLBACK, and keeps the prepared statements that psycopg drops on ROLLBACK.
+AUTOCOMMIT = Depends(enable_autocommit)

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter, Depends
 from sqlmodel import literal, select
 
-from app.database import SessionDep
+from app.database import AUTOCOMMIT, SessionDep
 from app.schemas import Schema
 
 
@@ -15,7 +15,7 @@ async def check_database(session: SessionDep) -> None:
     await session.exec(select(literal(1)))
 
 
-router = APIRouter(tags=["health"], dependencies=[Depends(check_database)])
+router = APIRouter(tags=["health"], dependencies=[AUTOCOMMIT, Depends(check_database)])
 
 
 @router.get("/health")

@@ -4,13 +4,15 @@ import os
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
+from gzip import GzipFile
 from pathlib import Path
-from typing import Annotated, BinaryIO
+from typing import IO, Annotated, BinaryIO
 from uuid import uuid4
 
 from fastapi import Depends, Request
 
-# A younger partial file may belong to another worker that is still writing it.
+CHUNK_BYTES = 262_144
+# A more recent partial file may belong to another worker that is still writing it.
 PARTIAL_FILE_MAX_AGE_SECONDS = 3600
 
 
@@ -67,6 +69,13 @@ def _fsync_directory(directory: Path) -> None:
         os.fsync(descriptor)
     finally:
         os.close(descriptor)
+
+
+def read_chunks(file: IO[bytes] | GzipFile) -> Iterator[bytes]:
+    """Yield the rest of `file`, then close it."""
+    with file:
+        while chunk := file.read(CHUNK_BYTES):
+            yield chunk
 
 
 async def get_storage(request: Request) -> Storage:

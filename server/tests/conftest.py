@@ -10,7 +10,7 @@ from app.main import build_api
 from app.projects.models import Role
 from app.settings import Settings
 from app.storage import Storage
-from tests.support.database import create_temporary_database
+from dev.temporary_database import create_temporary_database
 from tests.support.factories import (
     build_entry,
     create_account,

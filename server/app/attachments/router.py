@@ -8,14 +8,14 @@ from app.attachments.models import AttachmentRecord
 from app.attachments.schemas import AttachmentReceipt, AttachmentUpload
 from app.attachments.service import store_attachment
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep, release_connection
+from app.database import AUTOCOMMIT, SessionDep, release_connection
 from app.errors import NotFoundError
 from app.limits import MAX_ATTACHMENT_BYTES
 from app.storage import StorageDep
 from app.surveys.dependencies import OwnSurvey, get_member_survey
 from app.uploads import describe_upload, read_upload
 
-router = APIRouter(tags=["attachments"])
+router = APIRouter(tags=["attachments"], dependencies=[AUTOCOMMIT])
 
 
 async def get_stored_attachment(

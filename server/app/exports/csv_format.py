@@ -4,7 +4,6 @@ import re
 from codecs import BOM_UTF8
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
-from functools import lru_cache
 from typing import IO
 
 from app.exports.snapshot import read_batches
@@ -33,7 +32,7 @@ def encode_csv_header(headers: list[str]) -> bytes:
 
 def encode_csv_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
     text = io.StringIO()
-    csv.writer(text).writerows(map(_escape_cell, cells) for cells in rows)
+    csv.writer(text).writerows(map(_escape_cells, rows))
     return text.getvalue().encode()
 
 
@@ -42,9 +41,6 @@ def format_csv_time(time: datetime) -> str:
     return time.isoformat(" ")[: len("YYYY-MM-DD HH:MM:SS")]
 
 
-# Most cells repeat a few options.
-@lru_cache(maxsize=1024, typed=True)
-def _escape_cell(cell: Cell) -> Cell:
-    if isinstance(cell, str) and _TEXT_THAT_SPREADSHEETS_CONVERT.match(cell):
-        return f"'{cell}"
-    return cell
+def _escape_cells(cells: Sequence[Cell]) -> list[Cell]:
+    match_text = _TEXT_THAT_SPREADSHEETS_CONVERT.match
+    return [f"'{cell}" if isinstance(cell, str) and match_text(cell) else cell for cell in cells]

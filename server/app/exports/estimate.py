@@ -15,6 +15,7 @@ from app.exports.schemas import DateRange, EstimatedBytes, ExportEstimate
 from app.exports.snapshot import create_snapshot, select_rows
 from app.exports.table import SurveyTable
 from app.surveys.models import SubmissionRecord, SurveyRecord
+from app.surveys.queries import IS_CURRENT_SUBMISSION
 
 SAMPLE_SIZE = 100
 TEXT_COMPRESSION_RATIO = 8
@@ -69,7 +70,7 @@ async def _measure_attachments(
     result = await session.exec(
         select(func.count(), func.coalesce(func.sum(entry.c.bytes), 0))
         .select_from(SurveyRecord)
-        .join(SubmissionRecord, queries.IS_CURRENT_SUBMISSION)
+        .join(SubmissionRecord, IS_CURRENT_SUBMISSION)
         .join(entry, true())
         .where(survey_filter, entry.c.id != all_(col(SurveyRecord.missing_attachment_ids)))
     )

@@ -9,11 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.exports.schemas import DateRange
 from app.forms.models import FormVersionRecord
 from app.forms.schemas import FormField, list_fields, parse_steps
-from app.surveys.models import SubmissionRecord, SurveyRecord
+from app.surveys.models import SurveyRecord
 
 SurveyFilter = ColumnElement[bool]
-
-IS_CURRENT_SUBMISSION = col(SubmissionRecord.id) == SurveyRecord.submission_id
 
 
 def build_survey_filter(form_id: UUID, date_range: DateRange) -> SurveyFilter:

@@ -17,8 +17,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.auth.models import UserRecord
-from app.exports.queries import IS_CURRENT_SUBMISSION, SurveyFilter
+from app.exports.queries import SurveyFilter
 from app.surveys.models import RejectionRecord, SubmissionRecord, SurveyRecord
+from app.surveys.queries import IS_CURRENT_SUBMISSION
 
 BATCH_SIZE = 500
 

@@ -1,8 +1,8 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import Text, column, func, true
-from sqlalchemy.dialects.postgresql import JSONB
+import orjson
+from sqlalchemy import Text, cast, column, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,6 +10,7 @@ from app.exports import queries
 from app.exports.schemas import DateRange, FieldSummary, FormSummary, OptionCount
 from app.forms.schemas import CHOICE_TYPES, FormField
 from app.surveys.models import SubmissionRecord, SurveyRecord, SurveyStatus
+from app.surveys.queries import IS_CURRENT_SUBMISSION
 
 # Each distinct answer to one field, with the number of surveys that gave it.
 AnswerCounts = list[tuple[object, int]]
@@ -50,20 +51,20 @@ def _group_choice_fields(fields_by_version: list[list[FormField]]) -> dict[str, 
 async def _count_answers(
     session: AsyncSession, survey_filter: queries.SurveyFilter, field_ids: list[str]
 ) -> dict[str, AnswerCounts]:
-    answer = func.jsonb_each(SubmissionRecord.answers).table_valued(
-        column("key", Text), column("value", JSONB)
-    )
+    answer = func.json_each(SubmissionRecord.answers).table_valued(column("key", Text), "value")
+    # JSON has no equality operator, so values are grouped by their text.
+    value_text = cast(answer.c.value, Text)
     rows = await session.exec(
-        select(answer.c.key, answer.c.value, func.count())
+        select(answer.c.key, value_text, func.count())
         .select_from(SurveyRecord)
-        .join(SubmissionRecord, queries.IS_CURRENT_SUBMISSION)
+        .join(SubmissionRecord, IS_CURRENT_SUBMISSION)
         .join(answer, true())
         .where(survey_filter, answer.c.key.in_(field_ids))
-        .group_by(answer.c.key, answer.c.value)
+        .group_by(answer.c.key, value_text)
     )
     counts_by_field: dict[str, AnswerCounts] = {field_id: [] for field_id in field_ids}
     for field_id, value, survey_count in rows:
-        counts_by_field[field_id].append((value, survey_count))
+        counts_by_field[field_id].append((orjson.loads(value), survey_count))
     return counts_by_field
 
 

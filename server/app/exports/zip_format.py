@@ -22,9 +22,8 @@ from app.exports.file_names import sanitize_name
 from app.exports.geojson_format import generate_survey_geojson
 from app.exports.snapshot import SurveyRow, read_batches
 from app.exports.table import Cell, SurveyTable
-from app.layers.download import CHUNK_BYTES, read_chunks
 from app.schemas import Location
-from app.storage import Storage
+from app.storage import CHUNK_BYTES, Storage, read_chunks
 
 FILE_MODE = S_IFREG | 0o644
 MANIFEST_HEADERS = [

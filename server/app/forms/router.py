@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.database import SessionDep
+from app.database import AUTOCOMMIT, SessionDep
 from app.forms import service
 from app.forms.dependencies import AdminForm, MemberForm
 from app.forms.schemas import Form, FormCreate, FormTemplate, FormUpdate
@@ -16,7 +16,7 @@ async def list_form_templates(_user: AnyProjectAdmin) -> list[FormTemplate]:
     return FORM_TEMPLATES
 
 
-@router.get("/projects/{project_id}/forms")
+@router.get("/projects/{project_id}/forms", dependencies=[AUTOCOMMIT])
 async def list_forms(session: SessionDep, member: ProjectMember) -> list[Form]:
     """The latest version of every form, unpublished ones included."""
     return await service.list_forms(session, member.project_id)

@@ -1,6 +1,4 @@
-from collections.abc import Iterator
 from gzip import GzipFile
-from typing import IO
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
@@ -8,9 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
 from app.layers.models import LayerRecord, get_layer_file_key
-from app.storage import Storage
-
-CHUNK_BYTES = 262_144
+from app.storage import Storage, read_chunks
 
 
 class GeoJsonResponse(StreamingResponse):
@@ -37,10 +33,3 @@ async def build_download_response(
         return GeoJsonResponse(read_chunks(path.open("rb")), headers=headers)
     headers |= {"Content-Length": str(layer.byte_count)}
     return GeoJsonResponse(read_chunks(GzipFile(path)), headers=headers)
-
-
-def read_chunks(file: IO[bytes] | GzipFile) -> Iterator[bytes]:
-    """Yield the rest of `file`, then close it."""
-    with file:
-        while chunk := file.read(CHUNK_BYTES):
-            yield chunk

@@ -4,18 +4,16 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Request
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
+from app.database import AUTOCOMMIT, SessionDep
 from app.errors import NotFoundError
 from app.layers import service
 from app.layers.download import GeoJsonResponse, build_download_response
 from app.layers.models import LayerRecord
 from app.layers.schemas import Layer, LayerUpdate, LayerUpload
-from app.limits import MEGABYTE
+from app.limits import MAX_LAYER_BYTES
 from app.projects.access import ProjectAdmin, ProjectMember, require_admin, require_member
 from app.storage import StorageDep
 from app.uploads import Upload, describe_upload, read_upload
-
-MAX_LAYER_BYTES = 20 * MEGABYTE
 
 router = APIRouter(tags=["layers"])
 
@@ -41,7 +39,7 @@ async def get_editable_layer(
 EditableLayer = Annotated[LayerRecord, Depends(get_editable_layer)]
 
 
-@router.get("/projects/{project_id}/layers")
+@router.get("/projects/{project_id}/layers", dependencies=[AUTOCOMMIT])
 async def list_layers(session: SessionDep, member: ProjectMember) -> list[Layer]:
     return await service.list_layers(session, member.project_id)
 

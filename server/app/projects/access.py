@@ -1,9 +1,10 @@
-"""Authorisation. Every project resource is reached through `require_member`."""
+"""Authorisation. Every project resource is reached through `require_active_membership`."""
 
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -15,6 +16,14 @@ from app.errors import ApiError, NotFoundError
 from app.projects.models import MembershipRecord, ProjectRecord, Role
 
 IS_ACTIVE_MEMBERSHIP = col(MembershipRecord.removed_at).is_(None)
+SELECT_MEMBERSHIP = (
+    select(MembershipRecord)
+    .where(
+        MembershipRecord.user_id == bindparam("user_id"),
+        MembershipRecord.project_id == bindparam("project_id"),
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 def select_user_memberships(user_id: UUID) -> SelectOfScalar[MembershipRecord]:
@@ -26,16 +35,20 @@ def select_user_memberships(user_id: UUID) -> SelectOfScalar[MembershipRecord]:
     )
 
 
-async def require_member(
-    session: SessionDep, user: CurrentUser, project_id: UUID
-) -> MembershipRecord:
-    membership = await session.get(MembershipRecord, (user.id, project_id), populate_existing=True)
+def require_active_membership(membership: MembershipRecord | None) -> MembershipRecord:
     if membership is None:
         raise NotFoundError
     if membership.removed_at is not None:
-        detail = f"user_id={user.id} was removed from project_id={project_id}"
+        detail = f"user_id={membership.user_id} was removed from project_id={membership.project_id}"
         raise ApiError(403, ErrorCode.MEMBERSHIP_REMOVED, detail)
     return membership
+
+
+async def require_member(
+    session: SessionDep, user: CurrentUser, project_id: UUID
+) -> MembershipRecord:
+    ids = {"user_id": user.id, "project_id": project_id}
+    return require_active_membership((await session.exec(SELECT_MEMBERSHIP, params=ids)).first())
 
 
 async def require_admin(

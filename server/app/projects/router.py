@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
+from app.database import AUTOCOMMIT, SessionDep
 from app.projects import members, service
 from app.projects.access import AnyProjectAdmin, LockedProjectAdmin, ProjectAdmin
 from app.projects.overview import build_overview
@@ -21,7 +21,7 @@ from app.schemas import Timestamp
 router = APIRouter(tags=["projects"])
 
 
-@router.get("/projects")
+@router.get("/projects", dependencies=[AUTOCOMMIT])
 async def list_projects(session: SessionDep, user: CurrentUser) -> list[Project]:
     return await service.list_projects(session, user.id)
 

@@ -2,22 +2,39 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from sqlalchemy import bindparam
+from sqlmodel import and_, select
 
 from app.auth.dependencies import CurrentUser
 from app.database import SessionDep
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
-from app.projects.access import require_admin, require_member
+from app.projects.access import require_active_membership, require_admin
+from app.projects.models import MembershipRecord
 from app.surveys.models import SurveyRecord
+
+SELECT_SURVEY_AND_MEMBERSHIP = (
+    select(SurveyRecord, MembershipRecord)
+    .outerjoin(
+        MembershipRecord,
+        and_(
+            MembershipRecord.project_id == SurveyRecord.project_id,
+            MembershipRecord.user_id == bindparam("user_id"),
+        ),
+    )
+    .where(SurveyRecord.id == bindparam("survey_id"))
+)
 
 
 async def get_member_survey(
     session: SessionDep, user: CurrentUser, survey_id: UUID
 ) -> SurveyRecord:
-    survey = await session.get(SurveyRecord, survey_id)
-    if survey is None:
+    ids = {"user_id": user.id, "survey_id": survey_id}
+    row = (await session.exec(SELECT_SURVEY_AND_MEMBERSHIP, params=ids)).first()
+    if row is None:
         raise NotFoundError
-    await require_member(session, user, survey.project_id)
+    survey, membership = row
+    require_active_membership(membership)
     return survey
 
 

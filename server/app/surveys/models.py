@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, ForeignKeyConstraint, Index, Uuid
+from sqlalchemy import JSON, BigInteger, Column, ForeignKeyConstraint, Index, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
@@ -56,8 +56,9 @@ class SubmissionRecord(SQLModel, table=True):
     form_id: UUID
     form_version: int
     site_label: str
-    location: dict[str, Any] = Field(sa_type=JSONB)  # A serialised `Location`.
-    answers: dict[str, Any] = Field(sa_type=JSONB)
+    # JSON rather than JSONB, so that a pull copies the stored text without converting it.
+    location: dict[str, Any] = Field(sa_type=JSON)  # A serialised `Location`.
+    answers: dict[str, Any] = Field(sa_type=JSON)
     attachments: list[dict[str, Any]] = Field(sa_type=JSONB)  # Serialised `ManifestEntry`s.
     created_at: datetime
     updated_at: datetime

@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,23 +11,32 @@ from app.surveys.models import SurveyRecord
 from app.surveys.queries import SELECT_SURVEYS, JsonObject, build_survey_json, fetch_rows
 from app.surveys.schemas import PullQuery, SurveyScope
 
+SELECT_PROJECT_CHANGES = (
+    SELECT_SURVEYS.where(
+        SurveyRecord.project_id == bindparam("project_id"),
+        col(SurveyRecord.change_number) > bindparam("cursor"),
+    )
+    .order_by(col(SurveyRecord.change_number))
+    .limit(bindparam("limit"))
+)
+STATEMENTS_BY_SCOPE = {
+    SurveyScope.PROJECT: SELECT_PROJECT_CHANGES,
+    SurveyScope.MINE: SELECT_PROJECT_CHANGES.where(SurveyRecord.author_id == bindparam("user_id")),
+}
+
 
 async def pull_changes(session: AsyncSession, user: UserRecord, query: PullQuery) -> JsonObject:
     """Return a `SurveyPage` of the surveys changed after `query.cursor`, in commit order."""
     membership = await _resolve_membership(session, user, query)
     cursor = int(query.cursor or 0)
-    statement = (
-        SELECT_SURVEYS.where(
-            SurveyRecord.project_id == membership.project_id,
-            col(SurveyRecord.change_number) > cursor,
-        )
-        .order_by(col(SurveyRecord.change_number))
-        .limit(query.limit + 1)
+    rows = await fetch_rows(
+        session,
+        STATEMENTS_BY_SCOPE[query.scope],
+        project_id=membership.project_id,
+        user_id=user.id,
+        cursor=cursor,
+        limit=query.limit + 1,
     )
-    if query.scope == SurveyScope.MINE:
-        statement = statement.where(SurveyRecord.author_id == user.id)
-
-    rows = await fetch_rows(session, statement)
     page_rows = rows[: query.limit]
     next_cursor = page_rows[-1]["changeNumber"] if page_rows else cursor
     return {

@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+import orjson
 from sqlalchemy import Text, bindparam
 from sqlalchemy.orm import aliased
 from sqlmodel import cast, col, func, select
@@ -25,8 +26,8 @@ SUBMISSION_COLUMNS = {
     "submissionId": cast(SubmissionRecord.id, Text),
     "formVersion": col(SubmissionRecord.form_version),
     "siteLabel": col(SubmissionRecord.site_label),
-    "location": col(SubmissionRecord.location),
-    "answers": col(SubmissionRecord.answers),
+    "location": cast(SubmissionRecord.location, Text),
+    "answers": cast(SubmissionRecord.answers, Text),
     "attachments": col(SubmissionRecord.attachments),
     "createdAt": col(SubmissionRecord.created_at),
     "updatedAt": col(SubmissionRecord.updated_at),
@@ -78,6 +79,8 @@ async def fetch_rows(
 
 def build_submission_json(row: JsonObject, missing_ids: list[str]) -> JsonObject:
     """Complete a row of `_select_submissions`, in place, to the shape of `HistoryEntry`."""
+    row["location"] = orjson.Fragment(row["location"])
+    row["answers"] = orjson.Fragment(row["answers"])
     for entry in row["attachments"]:
         entry["remoteUrl"] = None if entry["id"] in missing_ids else get_remote_url(entry["id"])
     rejection = {key: row.pop(key) for key in REJECTION_COLUMNS}
@@ -92,9 +95,13 @@ def build_survey_json(row: JsonObject) -> JsonObject:
     return build_submission_json(row, row["missingAttachmentIds"])
 
 
+def serialize_json(value: JsonObject) -> bytes:
+    return orjson.dumps(value, option=orjson.OPT_UTC_Z)
+
+
 async def get_survey(session: AsyncSession, survey_id: UUID) -> Survey:
     [row] = await fetch_rows(session, SELECT_SURVEY, survey_id=survey_id)
-    return Survey.model_validate(build_survey_json(row))
+    return Survey.model_validate_json(serialize_json(build_survey_json(row)))
 
 
 async def list_history(session: AsyncSession, survey_id: UUID) -> list[HistoryEntry]:
@@ -112,4 +119,5 @@ async def list_history(session: AsyncSession, survey_id: UUID) -> list[HistoryEn
             )
         )
     )
-    return [HistoryEntry.model_validate(build_submission_json(row, missing_ids)) for row in rows]
+    entries = [build_submission_json(row, missing_ids) for row in rows]
+    return [HistoryEntry.model_validate_json(serialize_json(entry)) for entry in entries]

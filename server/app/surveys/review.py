@@ -4,7 +4,8 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, or_, select, tuple_
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import cast, col, func, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import UserRecord
@@ -83,7 +84,7 @@ def _build_filters(query: ReviewQuery) -> list[ColumnElement[bool]]:
         filters.append(col(SurveyRecord.received_at) >= query.received_from)
     if query.field_id is not None:
         # JSONB's ? matches both a string equal to the option and an array that contains it.
-        answer = col(SubmissionRecord.answers)[query.field_id]
+        answer = cast(col(SubmissionRecord.answers)[query.field_id], JSONB)
         filters.append(answer.has_key(query.option))
     return filters
 

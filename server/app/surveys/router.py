@@ -1,11 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-import orjson
 from fastapi import APIRouter, Query, Response
 
 from app.auth.dependencies import CurrentUser
-from app.database import SessionDep
+from app.database import AUTOCOMMIT, SessionDep
 from app.projects.access import ProjectAdmin
 from app.surveys import pull, queries, review, submission
 from app.surveys.dependencies import AdminSurvey, MemberSurvey
@@ -25,7 +24,7 @@ router = APIRouter(tags=["surveys"])
 
 def build_page_response(page: queries.JsonObject) -> Response:
     """Skips response validation, since each survey was validated when it was stored."""
-    return Response(orjson.dumps(page, option=orjson.OPT_UTC_Z), media_type="application/json")
+    return Response(queries.serialize_json(page), media_type="application/json")
 
 
 @router.put("/surveys/{survey_id}")
@@ -36,7 +35,7 @@ async def submit_survey(
     return await submission.submit_survey(session, user, survey_id, body)
 
 
-@router.get("/surveys", response_model=SurveyPage)
+@router.get("/surveys", response_model=SurveyPage, dependencies=[AUTOCOMMIT])
 async def pull_surveys(
     query: Annotated[PullQuery, Query()], session: SessionDep, user: CurrentUser
 ) -> Response:

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from cachetools import LRUCache
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
@@ -42,12 +43,15 @@ INSERT_ATTACHMENTS = (
     insert(AttachmentRecord).on_conflict_do_nothing().returning(col(AttachmentRecord.id))
 )
 
+# Keyed by project id, form id and version. A form version never changes, so no entry goes stale.
+_fields_cache = LRUCache[tuple[UUID, UUID, int], list[FormField]](maxsize=32)
+
 
 async def submit_survey(
     session: AsyncSession, author: UserRecord, survey_id: UUID, body: SurveySubmission
 ) -> Survey:
     await require_member(session, author, body.project_id)
-    fields = await _load_form_fields(session, body)
+    fields = await _get_form_fields(session, body)
     answers = parse_answers(fields, body.answers)
     validate_manifest(fields, body.attachments)
 
@@ -61,6 +65,13 @@ async def submit_survey(
     survey = await get_survey(session, survey_id)
     await session.commit()
     return survey
+
+
+async def _get_form_fields(session: AsyncSession, body: SurveySubmission) -> list[FormField]:
+    key = (body.project_id, body.form_id, body.form_version)
+    if key not in _fields_cache:
+        _fields_cache[key] = await _load_form_fields(session, body)
+    return _fields_cache[key]
 
 
 async def _load_form_fields(session: AsyncSession, body: SurveySubmission) -> list[FormField]:

@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import make_url
 
 from dev.database import main
-from tests.support.database import CONFIGURED_URL
+from dev.temporary_database import CONFIGURED_URL
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from PIL.ExifTags import GPS, IFD
 from dev.database import main
 from dev.main import create_dev_app
 from dev.seed.team import DEMO_LOGINS
-from tests.support.database import create_temporary_database
+from dev.temporary_database import create_temporary_database
 from tests.support.factories import build_headers, log_in
 
 

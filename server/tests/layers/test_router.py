@@ -8,7 +8,7 @@ import pytest
 from app.database import open_database
 from app.layers.download import build_download_response
 from app.layers.models import get_layer_file_key
-from app.layers.router import MAX_LAYER_BYTES
+from app.limits import MAX_LAYER_BYTES
 from tests.layers.builders import POLYGON, build_collection, build_feature, encode_document
 from tests.support.factories import create_form
 from tests.support.http import get_error

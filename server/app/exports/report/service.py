@@ -11,9 +11,8 @@ from app.database import release_connection
 from app.exports.file_names import build_download_headers
 from app.exports.report.content import build_report
 from app.forms.models import FormVersionRecord
-from app.layers.download import read_chunks
 from app.projects.models import ProjectRecord
-from app.storage import Storage
+from app.storage import Storage, read_chunks
 from app.surveys.queries import get_survey, list_history
 
 RENDER_TIMEOUT_SECONDS = 300
