@@ -14,7 +14,7 @@ export type ErrorTarget =
   'name' | 'steps' | 'layers' | `stepTitle:${string}` | `stepFields:${string}` | `field:${string}`;
 
 /** The user's messages, in display order. */
-export type FormErrors = Map<ErrorTarget, string>;
+type FormErrors = Map<ErrorTarget, string>;
 
 export function getSizeError(steps: StepContent[]): string | undefined {
   if (steps.length > MAX_STEPS_PER_FORM) {
