@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Hono } from 'hono';
 
+import { getBearerToken, requireFound, requireUser, ResponseError } from './access';
+import type { ServerState, StoredUser } from './state';
 import type {
   AuthSession,
   Credentials,
@@ -11,8 +13,6 @@ import type {
   Registration,
   User,
 } from '../../src/api/types';
-import { getBearerToken, requireFound, requireUser, ResponseError } from './access';
-import type { ServerState, StoredUser } from './state';
 
 function listProjects(state: ServerState, user: StoredUser): Project[] {
   return [...user.roles].flatMap(([projectId, role]) =>

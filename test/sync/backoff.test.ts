@@ -1,7 +1,5 @@
 import { range } from 'es-toolkit/math';
 
-import { submitTestSurvey } from '../factories/surveys';
-import { createTestContext } from '../support/testContext';
 import { ATTACHMENT_UPLOAD, countRequests, holdNextRequest, SURVEY_PUT } from './faults';
 import {
   getLocalSurvey,
@@ -10,6 +8,8 @@ import {
   syncTestSurvey,
   waitUntilIdle,
 } from './syncSteps';
+import { submitTestSurvey } from '../factories/surveys';
+import { createTestContext } from '../support/testContext';
 
 function failRequests({ fakeServer }, route, requestCount) {
   range(requestCount).forEach(() => fakeServer.failNextRequest({ status: 503, route }));

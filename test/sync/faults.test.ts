@@ -1,11 +1,8 @@
-import { submitTestSurvey } from '../factories/surveys';
-import { createTestContext, getUserServices, restartServices } from '../support/testContext';
 import {
   answerAsCaptivePortal,
   ATTACHMENT_UPLOAD,
   countRequests,
   dropResponse,
-  holdNextRequest,
   SURVEY_PUT,
 } from './faults';
 import {
@@ -20,6 +17,8 @@ import {
   syncTestSurvey,
   waitUntilIdle,
 } from './syncSteps';
+import { submitTestSurvey } from '../factories/surveys';
+import { createTestContext, getUserServices, restartServices } from '../support/testContext';
 
 const DAY_MS = 86_400_000;
 

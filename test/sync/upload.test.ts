@@ -1,5 +1,3 @@
-import { attachTestPhoto, createTestDraft, submitTestSurvey } from '../factories/surveys';
-import { createTestContext, signInOnNewPhone } from '../support/testContext';
 import {
   ATTACHMENT_UPLOAD,
   countRequests,
@@ -19,6 +17,8 @@ import {
   syncTestSurvey,
   waitUntilIdle,
 } from './syncSteps';
+import { attachTestPhoto, createTestDraft, submitTestSurvey } from '../factories/surveys';
+import { createTestContext, signInOnNewPhone } from '../support/testContext';
 
 function listWriteMethods({ fakeServer }) {
   return fakeServer.requestLog

@@ -1,3 +1,4 @@
+import { mapWithConcurrency, MAX_PARALLEL_REQUESTS } from './concurrency';
 import { uploadAttachment } from '../../api/attachments';
 import { putSurvey } from '../../api/submissions';
 import type { AttachmentReceipt } from '../../api/types';
@@ -22,7 +23,6 @@ import {
   recordStoredAttachment,
   recordSyncedSurvey,
 } from './outboxTransitions';
-import { mapWithConcurrency, MAX_PARALLEL_REQUESTS } from './concurrency';
 import { applyRemoteSurveys } from './remoteSurveys';
 import { buildSubmissionBody } from './submissionBody';
 

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { mapWithConcurrency } from './concurrency';
 import { AppError, getErrorCode } from '../../core/errors';
 import {
   listPendingItems,
@@ -17,7 +18,6 @@ import type { ProjectService } from '../projectService';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
 import { OutboxProcessor } from './outboxProcessor';
 import { queueSubmission } from './outboxTransitions';
-import { mapWithConcurrency } from './concurrency';
 import { checkForServerRestore } from './restoreCheck';
 import { pullSurveys } from './surveyPull';
 

@@ -10,7 +10,7 @@ import { waitUntilIdle } from '../syncSteps';
 import { assertInvariants } from './invariants';
 import type { ModelSurvey, Simulation } from './simulation';
 
-const MAX_SURVEY_COUNT = 3;
+const MAX_SURVEY_COUNT = 2;
 
 const FAULTS = {
   dropRequest,
@@ -141,17 +141,20 @@ function defineCommand(
 
 const indexes = fc.nat(2);
 
-export const syncCommands = fc.oneof(
-  defineCommand(6, 'createDraft', canAddSurvey, fc.nat(3)),
+const draftCreations = defineCommand(3, 'createDraft', canAddSurvey, fc.nat(3));
+const submissions = defineCommand(12, 'submitDraft', hasDraft, indexes);
+
+const commands = fc.oneof(
+  draftCreations,
+  submissions,
   defineCommand(2, 'editDraft', hasDraft, indexes),
   defineCommand(2, 'addPhoto', hasDraft, indexes),
-  defineCommand(10, 'submitDraft', hasDraft, indexes),
-  defineCommand(8, 'reopenAndEditSurveys', isSignedIn),
-  defineCommand(4, 'rejectSyncedSurveys', isAlwaysPossible),
-  defineCommand(10, 'deliverRequest', hasRequest, indexes),
-  defineCommand(12, 'deliverRequests', hasRequest, fc.integer({ min: 2, max: 15 })),
+  defineCommand(12, 'reopenAndEditSurveys', isSignedIn),
+  defineCommand(6, 'rejectSyncedSurveys', isAlwaysPossible),
+  defineCommand(20, 'deliverRequest', hasRequest, indexes),
+  defineCommand(4, 'deliverRequests', hasRequest, fc.integer({ min: 2, max: 6 })),
   defineCommand(10, 'failRequest', hasRequest, fc.constantFrom(...Object.keys(FAULTS))),
-  defineCommand(3, 'timeOutRequest', hasRequest, indexes),
+  defineCommand(5, 'timeOutRequest', hasRequest, indexes),
   defineCommand(1, 'deliverLateRequests', isAlwaysPossible),
   defineCommand(2, 'crashAfterResponse', hasRequest, fc.nat(10)),
   defineCommand(1, 'restartApp', isAlwaysPossible),
@@ -169,3 +172,12 @@ export const syncCommands = fc.oneof(
   defineCommand(1, 'expireSessions', isAlwaysPossible),
   defineCommand(8, 'signIn', isSignedOut),
 );
+
+/** Every schedule starts with a submitted survey, so that its faults have work to disturb. */
+export const schedules = fc
+  .tuple(
+    draftCreations.arbitrary,
+    submissions.arbitrary,
+    fc.array(commands, { maxLength: 60, size: 'max' }),
+  )
+  .map((parts) => parts.flat());

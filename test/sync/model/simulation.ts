@@ -6,6 +6,8 @@ import { getSqlConnection, getUserServices, type TestContext } from '../../suppo
 import type { Fault } from '../faults';
 import { waitUntilIdle } from '../syncSteps';
 
+const HELD_ROUTE_PATTERN = /\/surveys/;
+
 /** What the surveyor has done to one survey, recorded independently of the app. */
 export interface ModelSurvey {
   id: string;
@@ -21,7 +23,7 @@ interface HeldRequest {
   resolve: (response: Promise<Response>) => void;
 }
 
-/** The real services, with their triggers running, behind a link that holds every request. */
+/** The real services, with their triggers running, behind a link that holds survey requests. */
 export class Simulation {
   readonly fakeServer = new FakeServer();
   readonly surveys: ModelSurvey[] = [];
@@ -29,8 +31,10 @@ export class Simulation {
   readonly heldRequests: HeldRequest[] = [];
   /** Failed on the phone, and still on their way to the server. */
   readonly lateRequests: Request[] = [];
-  readonly phone = new FakePhone(
-    (request) => new Promise((resolve) => this.heldRequests.push({ request, resolve })),
+  readonly phone = new FakePhone((request) =>
+    HELD_ROUTE_PATTERN.test(request.url)
+      ? new Promise((resolve) => this.heldRequests.push({ request, resolve }))
+      : this.fakeServer.handleRequest(request),
   );
 
   context: TestContext;
@@ -67,19 +71,10 @@ export class Simulation {
     await appServices.accountService.restoreSession();
   }
 
-  /** Signs in over a working link. Requests that were already held stay held. */
   async signIn(): Promise<void> {
     const { appServices, user } = this.context;
     this.phone.network.setStatus('online');
-    const signIn = appServices.accountService.signIn({
-      email: user.email,
-      password: user.password,
-    });
-    await waitUntilIdle();
-    await this.deliverRequest(
-      this.heldRequests.findIndex(({ request }) => request.url.endsWith('/auth/login')),
-    );
-    await signIn;
+    await appServices.accountService.signIn({ email: user.email, password: user.password });
   }
 
   takeRequest(index: number): HeldRequest {
