@@ -1,34 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildFeature, buildSquare } from '../factories/layers';
-import { storeLayer } from '../fakeServer/layerRoutes';
 import { fillField, pressButton, pressControl } from '../pages/controls';
-import {
-  fillExtent,
-  openForm,
-  openFormList,
-  startField,
-  startForm,
-} from '../pages/formBuilderPage';
-import { dragMapTo, layOutMap } from '../pages/mapPage';
+import { openForm, openFormList, startField, startForm } from '../pages/formBuilderPage';
 import { launchApp } from '../support/launchApp';
-import { createTestContext } from '../support/testContext';
-
-async function launchFormList() {
-  const context = await createTestContext({ role: 'admin' });
-  await launchApp(context.phone);
-  await openFormList();
-  return context;
-}
-
-async function launchWithLayer() {
-  const context = await createTestContext({ role: 'admin' });
-  const square = buildFeature(buildSquare({ lat: -35.5, lon: 150.5 }, 0.5));
-  const layer = storeLayer(context.fakeServer.state, { projectId: context.projectId }, [square]);
-  await launchApp(context.phone);
-  await openFormList();
-  return { ...context, layer };
-}
+import { launchFormList, launchWithLayer } from '../support/launchFormList';
 
 async function launchWithEditedForm() {
   const context = await launchFormList();
@@ -245,64 +220,5 @@ describe('a conflicting save', () => {
     await pressButton('Discard changes');
 
     expect(screen.getByLabelText('Form name')).toHaveDisplayValue('Theirs');
-  });
-});
-
-describe('projects', () => {
-  it('creates a project with a typed extent', async () => {
-    const { fakeServer } = await launchFormList();
-    await pressButton('New project');
-    await fillField('Project name', 'Stony Range fire');
-    await fillExtent({ North: '-36', South: '-36,5', West: '149', East: '149.5' });
-
-    await pressButton('Create project');
-
-    await screen.findByText('No forms yet');
-    expect([...fakeServer.state.projects.values()][1]).toMatchObject({
-      name: 'Stony Range fire',
-      extent: [149, -36.5, 149.5, -36],
-    });
-  });
-
-  it('shows the new name of an edited project', async () => {
-    await launchFormList();
-    await pressButton('Edit project');
-    await fillField('Project name', 'Ridge fire');
-
-    await pressButton('Save project');
-
-    expect(await screen.findByText('Ridge fire')).toBeVisible();
-  });
-
-  it('takes the extent from the map frame', async () => {
-    await launchFormList();
-    await pressButton('New project');
-    await pressButton(/Frame it on the map/);
-    await layOutMap();
-    await dragMapTo({ lat: -37.55, lon: 145.35 });
-
-    await pressButton('Use this area');
-
-    expect(screen.getByLabelText('North')).toHaveDisplayValue(/^-37\.54/);
-  });
-
-  it('takes the extent from a layer', async () => {
-    const { layer } = await launchWithLayer();
-    await pressButton('Edit project');
-    await pressButton(/Use a layer’s area/);
-
-    await pressButton(new RegExp(layer.name));
-
-    expect(screen.getByLabelText('North')).toHaveDisplayValue('-34.95');
-  });
-
-  it('asks before discarding typed values', async () => {
-    await launchFormList();
-    await pressButton('New project');
-    await fillField('Project name', 'Ridge fire');
-
-    await pressButton('Close');
-
-    expect(await screen.findByText('Discard this new project?')).toBeOnTheScreen();
   });
 });
