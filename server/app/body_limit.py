@@ -8,7 +8,7 @@ from app.error_codes import ErrorCode
 from app.errors import ApiError
 from app.limits import MAX_JSON_BODY_BYTES
 
-# uvicorn would wait for ever on a phone that lost its signal mid-upload.
+# uvicorn has no read timeout, and a phone can lose its signal during an upload.
 BODY_IDLE_TIMEOUT_SECONDS = 300
 
 

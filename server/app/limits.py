@@ -1,4 +1,4 @@
-"""Input limits. The app enforces the same values, so lowering one strands queued surveys."""
+"""Input limits. The app enforces the same values, so lowering one fails queued surveys."""
 
 MEGABYTE = 1_048_576
 

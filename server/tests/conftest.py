@@ -97,7 +97,7 @@ def resource_ids(client, session, storage, project, surveyor, form):
     return create_resource_ids(client, session, storage, project, surveyor, form)
 
 
-@pytest.fixture(scope="module")
+@pytest.fixture(scope="session")
 def server(settings):
     with run_server(settings) as server:
         yield server

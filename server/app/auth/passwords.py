@@ -10,7 +10,7 @@ from argon2.exceptions import VerifyMismatchError
 # memory that a burst of sign-ins can use.
 _hasher = PasswordHasher(time_cost=2, memory_cost=19_456, parallelism=1)
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password")
-_decoy_hash = _hasher.hash(secrets.token_bytes())
+_dummy_hash = _hasher.hash(secrets.token_bytes())
 
 
 def _normalize_password(password: str) -> str:
@@ -25,7 +25,7 @@ async def hash_password(password: str) -> str:
 async def verify_password(password_hash: str | None, password: str) -> bool:
     """Does the same work when `password_hash` is None, so timing does not reveal an account."""
     future = _executor.submit(
-        _hasher.verify, password_hash or _decoy_hash, _normalize_password(password)
+        _hasher.verify, password_hash or _dummy_hash, _normalize_password(password)
     )
     try:
         return await asyncio.wrap_future(future)

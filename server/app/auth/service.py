@@ -75,7 +75,7 @@ async def reset_password(session: AsyncSession, user: UserRecord, password: str)
 async def _lock_user_by_credentials(
     session: AsyncSession, email: str, password: str, address: str
 ) -> UserRecord | None:
-    """The lock keeps a concurrent password change from being outlived by the old password."""
+    """The row lock stops the old password from creating a session during a password change."""
     throttle = build_password_throttle(email, address)
     await throttle.check_limits(session)
     user = await find_user(session, email)

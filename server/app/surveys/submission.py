@@ -56,13 +56,14 @@ async def submit_survey(
     validate_manifest(fields, body.attachments)
 
     received_at = get_utc_now()
-    if await _insert_survey(session, author.id, survey_id, body, received_at):
+    state = _build_survey_state(body, [entry.id for entry in body.attachments], received_at)
+    if await _insert_survey(session, author.id, survey_id, body, state):
         await _insert_submission(session, survey_id, body, answers, received_at)
         await _register_attachments(session, survey_id, body.attachments)
+        survey = _build_new_survey(author, survey_id, body, answers, state)
     else:
         await _resubmit_survey(session, author.id, survey_id, body, answers)
-
-    survey = await get_survey(session, survey_id)
+        survey = await get_survey(session, survey_id)
     await session.commit()
     return survey
 
@@ -102,12 +103,33 @@ def _build_survey_state(
     }
 
 
+def _build_new_survey(
+    author: UserRecord,
+    survey_id: UUID,
+    body: SurveySubmission,
+    answers: dict[str, object],
+    state: dict[str, Any],
+) -> Survey:
+    """Return what `get_survey` would read back, without its query."""
+    values = {
+        **dict(body),
+        **state,
+        "id": survey_id,
+        "author_id": author.id,
+        "author_name": author.name,
+        "answers": answers,
+        "attachments": [dict(entry, remote_url=None) for entry in body.attachments],
+        "rejection": None,
+    }
+    return Survey.model_validate(values)
+
+
 async def _insert_survey(
     session: AsyncSession,
     author_id: UUID,
     survey_id: UUID,
     body: SurveySubmission,
-    received_at: datetime,
+    state: dict[str, Any],
 ) -> bool:
     """Return False if the survey already exists."""
     values = {
@@ -115,7 +137,7 @@ async def _insert_survey(
         "project_id": body.project_id,
         "form_id": body.form_id,
         "author_id": author_id,
-        **_build_survey_state(body, [entry.id for entry in body.attachments], received_at),
+        **state,
     }
     return (await execute_statement(session, INSERT_SURVEY, values)).first() is not None
 

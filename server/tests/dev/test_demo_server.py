@@ -56,6 +56,12 @@ def test_each_invite_code_has_its_state(client, project_path):
     }
 
 
+def test_repeated_prepare_does_not_seed_again(client):
+    main(["prepare"])
+
+    assert len(client.get("/projects").json()) == 1
+
+
 def test_surveys_are_in_mixed_states(surveys):
     assert Counter(survey["status"] for survey in surveys) == {
         "synced": 21,

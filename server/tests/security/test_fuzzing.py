@@ -13,6 +13,7 @@ from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from app.openapi import OPENAPI_PATH
 from tests.support.scenario import create_resource_ids
+from tests.support.server import TIMEOUT_SECONDS
 
 EXAMPLES_PER_OPERATION = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))
 UUID_PATTERN = re.compile("[0-9a-f-]{36}")
@@ -23,7 +24,8 @@ BODY_KEYS_BY_PARAMETER = {
     "code": "inviteCode",
 }
 
-schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+# The fixed seed makes every run of one commit send the same requests.
+schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=schemathesis.Config(seed=0))
 
 
 @pytest.fixture
@@ -56,7 +58,7 @@ def substitute_ids(case, resource_ids):
 @schema.parametrize()
 @hypothesis_settings(
     max_examples=EXAMPLES_PER_OPERATION,
-    derandomize=True,
+    database=None,
     deadline=None,
     suppress_health_check=list(HealthCheck),
 )
@@ -70,5 +72,6 @@ def test_response_is_documented_and_not_a_server_error(
         session=http_session,
         verify=str(server.authority_path),
         headers=admin.headers,
+        timeout=TIMEOUT_SECONDS,
         checks=[not_a_server_error, response_schema_conformance],
     )

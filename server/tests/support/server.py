@@ -58,9 +58,11 @@ def run_server(settings, *uvicorn_options, use_tls=True):
         authority.issue_cert(HOST).private_key_and_cert_chain_pem.write_to_path(certificate_path)
 
         command = [sys.executable, "-m", "uvicorn", "app.main:create_app", "--factory"]
+        # With the default of 5 seconds, a request can race the close of its idle connection.
+        options = [f"--host={HOST}", "--port=0", "--timeout-keep-alive=3600", *uvicorn_options]
         tls_options = [f"--ssl-certfile={certificate_path}"] if use_tls else []
         process = subprocess.Popen(
-            [*command, f"--host={HOST}", "--port=0", *tls_options, *uvicorn_options],
+            [*command, *options, *tls_options],
             cwd=SERVER_DIRECTORY,
             env={
                 **os.environ,

@@ -46,6 +46,15 @@ def test_other_members_read_the_content_and_its_author(client, admin, surveyor, 
     assert (survey["authorId"], survey["authorName"]) == (str(surveyor.id), surveyor.name)
 
 
+def test_response_to_a_new_survey_equals_the_stored_survey(client, surveyor, form):
+    entry = build_entry(caption="North wall", takenAt="2027-01-08T11:04:00+10:30")
+    answers = {"notes": "Shed\x00", "damage": None, "hazards": ["Gas", "Gas"]}
+
+    survey = create_survey(client, surveyor, form, answers=answers, attachments=[entry])
+
+    assert survey == get_survey(client, surveyor, survey)
+
+
 def test_attachment_metadata_round_trips(client, surveyor, form):
     entry = build_entry(
         fileName="IMG_0001.jpg",
