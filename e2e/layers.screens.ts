@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
 
-import { buildPoint } from '../test/factories/layers';
 import { MapPage } from './pages/mapPage';
 import { test } from './support/screenFixtures';
+import { buildPoint } from '../test/factories/layers';
 
 const LONG_FILE_NAME =
   'hazardous_trees_marked_by_the_second_strike_team_along_the_eastern_containment_line.geojson';
@@ -42,10 +42,12 @@ test('the admin’s layers', async ({ app, page, captureScreen }) => {
 test('uploading a layer', async ({ app, page, server, captureScreen }) => {
   const mapPage = new MapPage(app);
   await app.registerWithInvite(await server.createProject('Stony Ridge fire'));
-  await app.setOffline(true);
+  await page.route('**/layers', (route) => route.abort());
   await mapPage.openAdminLayers();
+  await app.getButton('Try again').waitFor();
   await captureScreen('admin-layers-offline');
-  await app.setOffline(false);
+  await page.unroute('**/layers');
+  await app.pressButton('Try again');
   await app.getText('No layers yet').waitFor();
   await captureScreen('admin-layers-empty');
 

@@ -33,7 +33,8 @@ test('the map and its layers', async ({ app, page, captureScreen }) => {
   await captureScreen('map-layers');
   await page.reload();
   await app.openTab('Map');
-  await mapPage.getLocationDot().waitFor();
+  await mapPage.getPins().first().waitFor();
+  await mapPage.waitForLayers();
   await captureScreen('map');
   await app.setOffline(true);
   await mapPage.recenterMap();

@@ -40,11 +40,16 @@ export class MapPage {
     return this.app.page.getByRole('switch', { name: `Show ${layerName}` }).click();
   }
 
-  /** Centres the map on the user, and waits until it is there. */
+  /** Centres the map on the user, and waits until it is there and has drawn its layers. */
   async recenterMap(): Promise<void> {
     await this.app.getText('±4 m').waitFor();
     await this.app.pressButton('Recentre');
     await this.app.page.getByRole('img', { name: 'Scale bar, 50 m' }).waitFor();
+    await this.waitForLayers();
+  }
+
+  waitForLayers(): Promise<void> {
+    return this.app.getText(/^Loading/).waitFor({ state: 'hidden' });
   }
 
   /** Taps the ground, under any pin, at an offset in points from the centre of the map. */

@@ -138,7 +138,7 @@ describe('the Layers sheet', () => {
 it('says so when the budget omits features', async () => {
   await launchOfflineMap({ features: Array(601).fill(buildPoint(SITE_LOCATION)) });
 
-  expect(await screen.findByText(/^Only some of Parcels is drawn/)).toBeVisible();
+  expect(await screen.findByText(/^Some features of Parcels aren’t drawn/)).toBeVisible();
 });
 
 describe('a tapped feature', () => {

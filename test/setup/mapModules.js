@@ -28,7 +28,11 @@ jest.mock('react-native-maps', () => {
     }
   }
 
-  const createView = (type) => (props) => createElement(type, { ...props, testID: type });
+  function createView(type) {
+    return function NativeView(props) {
+      return createElement(type, { ...props, testID: type });
+    };
+  }
 
   return {
     __esModule: true,

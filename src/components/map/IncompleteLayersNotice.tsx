@@ -6,14 +6,14 @@ import type { IncompleteLayer } from './useLayerOverlays';
 const MAX_NAMED_LAYERS = 2;
 
 const MESSAGE_BUILDERS: Record<IncompleteLayer['reason'], (names: string) => string> = {
-  failed: (names) => `Couldn’t open ${names}. Switch it off and on to try again.`,
-  over_budget: (names) => `Only some of ${names} is drawn. Zoom in to see it all.`,
+  failed: (names) => `Couldn’t open ${names}. Hide and show to try again.`,
+  over_budget: (names) => `Some features of ${names} aren’t drawn. Zoom in to see them.`,
   loading: (names) => `Loading ${names}…`,
 };
 
 function describeLayers(layers: IncompleteLayer[]): string {
   return layers.length > MAX_NAMED_LAYERS
-    ? `the data in ${layers.length} layers`
+    ? `${layers.length} layers`
     : layers.map(({ name }) => name).join(' and ');
 }
 

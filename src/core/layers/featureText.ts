@@ -1,16 +1,20 @@
 import { partition } from 'es-toolkit/array';
 import { unescape, upperFirst, words } from 'es-toolkit/string';
+import { z } from 'zod';
 
-import { formatInteger } from '../formatting/quantities';
-import type { Coordinates } from '../geometry/coordinates';
-import { getCompassDirection } from '../geometry/compass';
 import type { FeatureProperties } from './normalForm';
 import type { Proximity } from './proximity';
+import { formatDateTime } from '../formatting/dates';
+import { formatInteger } from '../formatting/quantities';
+import { getCompassDirection } from '../geometry/compass';
+import type { Coordinates } from '../geometry/coordinates';
 
 // Layers converted from KML or an RSS feed carry HTML in their descriptions.
 const LINE_BREAK_TAG_PATTERN = /\s*<(?:br\s*\/?|\/(?:p|div|tr|li))>\s*/gi;
 const FORMATTING_TAG_PATTERN =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|ul|ol|li|table|tbody|thead|tr|th|td)(?:\s[^<>]*)?>/gi;
+
+const timestampSchema = z.iso.datetime({ offset: true, local: true });
 
 interface PropertyRow {
   name: string;
@@ -20,6 +24,9 @@ interface PropertyRow {
 
 /** Returns an empty string for a value with nothing to show. */
 function formatPropertyValue(value: unknown): string {
+  if (typeof value === 'string' && timestampSchema.safeParse(value).success) {
+    return formatDateTime(value);
+  }
   if (typeof value === 'string') {
     const text = value.replace(LINE_BREAK_TAG_PATTERN, '\n').replace(FORMATTING_TAG_PATTERN, ' ');
     return unescape(text)
@@ -42,7 +49,7 @@ function formatPropertyValue(value: unknown): string {
 
 /** "pubDate" and "PUB_DATE" become "Pub date". A single word keeps its case, as in "LGA". */
 function formatPropertyName(name: string): string {
-  const isCompoundIdentifier = /^\w+$/.test(name) && /_|[a-z][A-Z]/.test(name);
+  const isCompoundIdentifier = /^[\w-]+$/.test(name) && /[_-]|[a-z][A-Z]/.test(name);
   return upperFirst(isCompoundIdentifier ? words(name).join(' ').toLowerCase() : name);
 }
 

@@ -1,7 +1,6 @@
 import { shuffle } from 'es-toolkit/array';
 import Flatbush from 'flatbush';
 
-import type { BoundingBox } from '../geometry/coordinates';
 import {
   getChildRange,
   type LayerIndex,
@@ -11,6 +10,7 @@ import {
 import { type ParsedLayer, parseNormalForm } from './normalForm';
 import { buildSimplificationTrees } from './simplification';
 import { scaleProgress, type SteppedTask } from './steppedTask';
+import type { BoundingBox } from '../geometry/coordinates';
 
 const SEGMENTS_PER_RUN = 32;
 /** Half of Flatbush's default, which makes a nearest-neighbour search measure fewer boxes. */

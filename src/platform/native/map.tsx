@@ -79,6 +79,7 @@ function MapView({ ref, ...props }: MapViewProps): ReactElement {
       initialCamera={toNativeCamera(props.initialCamera)}
       // iOS reports readiness when it starts to render tiles, and `none` has no tiles.
       mapType={isReady ? MAP_TYPES[props.baseMap] : 'standard'}
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- only for Apple Maps
       maxZoomLevel={MAX_ZOOM}
       scrollEnabled={props.isInteractive}
       zoomEnabled={props.isInteractive}

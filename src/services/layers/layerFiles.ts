@@ -1,3 +1,4 @@
+import { runSteppedTask, type TaskOptions } from './runSteppedTask';
 import { AppError } from '../../core/errors';
 import { buildLayerIndex } from '../../core/layers/indexBuilder';
 import { encodeIndexFile, readIndexFile } from '../../core/layers/indexFile';
@@ -5,7 +6,6 @@ import type { LayerIndex } from '../../core/layers/layerIndex';
 import type { LayerCopy } from '../../core/layers/localLayer';
 import { type FeatureProperties, parseProperties } from '../../core/layers/normalForm';
 import type { DeviceAdapters } from '../../platform/adapters';
-import { runSteppedTask, type TaskOptions } from './runSteppedTask';
 
 const INDEX_SUFFIX = '.index';
 

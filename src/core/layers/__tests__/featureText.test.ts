@@ -17,6 +17,7 @@ describe('describeFeature', () => {
   it.each([
     ['LEVEL: Advice <br />SIZE: <b>5</b> ha &amp; growing', 'LEVEL: Advice\nSIZE: 5 ha & growing'],
     ['Affected (<10%) or Destroyed (>50%)', 'Affected (<10%) or Destroyed (>50%)'],
+    ['2020-01-16T14:20:00', '16 Jan 2020, 2:20 pm'],
     [0, '0'],
     [false, 'No'],
     [['Shed', 'Tank'], 'Shed, Tank'],
@@ -28,6 +29,7 @@ describe('describeFeature', () => {
   it.each([
     ['pubDate', 'Pub date'],
     ['STRUCTURE_TYPE', 'Structure type'],
+    ['council-area', 'Council area'],
     ['LGA', 'LGA'],
     ['Area (ha)', 'Area (ha)'],
   ])('shows the property name %s as %s', (name, expectedLabel) => {

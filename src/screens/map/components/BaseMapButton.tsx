@@ -12,12 +12,12 @@ const BASE_MAP_OPTIONS: { value: BaseMap; label: string; detail: string }[] = [
   {
     value: 'satellite',
     label: 'Satellite',
-    detail: 'May show the area before the fire. Needs signal.',
+    detail: 'Often from before the fire. Needs signal.',
   },
   {
     value: 'none',
     label: 'No base map',
-    detail: 'Only your layers and pins. Best with no signal.',
+    detail: 'Layers and pins. Best with no signal.',
   },
 ];
 

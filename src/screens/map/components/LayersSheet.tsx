@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { LayerControls } from './LayerControls';
+import { MapSheet } from './MapSheet';
 import { AppText, Button, DividedList } from '../../../components/ui';
 import type { BoundingBox } from '../../../core/geometry/coordinates';
 import type { LocalLayer } from '../../../core/layers/localLayer';
 import { LayerDownloadRow } from '../../layers/components/LayerDownloadRow';
 import { NoLayersMessage } from '../../layers/components/NoLayersMessage';
 import type { DisplayChangeHandler } from '../hooks/useLayerDisplay';
-import { LayerControls } from './LayerControls';
-import { MapSheet } from './MapSheet';
 
 interface LayersSheetProps {
   layers: LocalLayer[];

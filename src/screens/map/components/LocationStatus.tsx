@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { MapChip } from './MapChip';
 import { MapNotice } from '../../../components/map/MapNotice';
 import type { Action } from '../../../components/ui';
 import { formatAccuracy } from '../../../core/formatting/locations';
@@ -9,7 +10,6 @@ import { useAppServices } from '../../../hooks/useServices';
 import { useErrorToast } from '../../../hooks/useToast';
 import { openSystemSettings } from '../../../platform/systemSettings';
 import type { LocationState } from '../../../stores/locationStore';
-import { MapChip } from './MapChip';
 
 type LocationProblem = 'denied' | 'blocked' | 'services_off' | 'approximate';
 

@@ -2,6 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { LayerFileCard } from './LayerFileCard';
+import { LayerSettingsFields } from './LayerSettingsFields';
+import { LayerUploadStatus } from './LayerUploadStatus';
 import { ActionBar, FormBody, Screen, StackHeader } from '../../../../components/layout';
 import { Button, ConfirmDialog, ErrorNotice } from '../../../../components/ui';
 import {
@@ -16,9 +19,6 @@ import { useUserServices } from '../../../../hooks/useServices';
 import { useToast } from '../../../../hooks/useToast';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import { useLayerUpload } from '../hooks/useLayerUpload';
-import { LayerFileCard } from './LayerFileCard';
-import { LayerSettingsFields } from './LayerSettingsFields';
-import { LayerUploadStatus } from './LayerUploadStatus';
 
 interface LayerEditorProps {
   layer: LocalLayer;
@@ -69,6 +69,7 @@ export function LayerEditor({ layer }: LayerEditorProps): ReactElement {
       <StackHeader title="Edit layer" />
       <FormBody>
         <LayerFileCard layer={{ ...layer, style: { color } }}>
+          <LayerUploadStatus upload={upload} />
           <Button
             variant="outlined"
             icon="file-replace-outline"
@@ -77,7 +78,6 @@ export function LayerEditor({ layer }: LayerEditorProps): ReactElement {
             onPress={upload.chooseFile}
           />
         </LayerFileCard>
-        <LayerUploadStatus upload={upload} />
         <LayerSettingsFields control={control} propertyNames={layer.propertyNames} />
         <Button
           variant="outlined"
