@@ -62,6 +62,7 @@ test('a queue from offline to uploading', async ({ app, server, captureScreen })
   await app.getText('All synced').waitFor();
   await captureScreen('sync-all-synced');
   await app.setOffline(true);
+  await app.getText(/^Nothing is waiting to upload/).waitFor();
   await captureScreen('sync-offline-empty');
 
   await submitSurvey(app, '8 Ridge Road, shed', async () => {
@@ -101,6 +102,7 @@ test('failures', async ({ app, page, server, captureScreen }) => {
   await submitSurvey(app, '3 Quarry Track');
   await app.openTab('Sync');
   await app.getText(/^Trying again/).waitFor();
+  await app.getButton('Sync now').waitFor();
   await captureScreen('sync-backing-off');
 
   while (await app.getText('Needs attention').isHidden()) {
@@ -110,6 +112,7 @@ test('failures', async ({ app, page, server, captureScreen }) => {
   await submitSurvey(app, LONG_LABEL);
   await app.openTab('Sync');
   await app.getButton('Retry all').waitFor();
+  await app.getButton('Sync now').waitFor();
   await captureScreen('sync-failed');
 
   await app.openTab('Settings');

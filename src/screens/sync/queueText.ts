@@ -38,7 +38,8 @@ export function getFailureAdvice(code: AppErrorCode): FailureAdvice {
 }
 
 export function formatFailure(code: AppErrorCode): string {
-  const assurance = code === 'file_missing' ? 'The rest is safe.' : 'It is safe on this phone.';
+  const assurance =
+    code === 'file_missing' ? 'The rest is safe.' : 'The survey is safe on this phone.';
   return `${getFailureAdvice(code).reason} ${assurance}`;
 }
 

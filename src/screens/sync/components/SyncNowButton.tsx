@@ -20,7 +20,7 @@ export function SyncNowButton({ variant }: SyncNowButtonProps): ReactElement | n
   return (
     <Button
       variant={variant}
-      icon="sync"
+      icon={variant === 'filled' ? 'sync' : undefined}
       label={isRunning ? 'Syncing' : 'Sync now'}
       isLoading={isRunning}
       onPress={() => void syncService.runSyncWithoutBackoff()}

@@ -19,7 +19,11 @@ export function useSyncOverview(): UseQueryResult<SyncOverview> {
     queryKey: ['syncOverview'],
     topics: ['outbox', 'surveys'],
     async queryFn() {
-      const queuedSurveys = await syncService.listQueuedSurveys();
+      const [queuedSurveys, unsyncedCount, lastSyncedAt] = await Promise.all([
+        syncService.listQueuedSurveys(),
+        surveyService.countUnsyncedSurveys(),
+        syncService.getLastSyncTimestamp(),
+      ]);
       const [failedSurveys, pendingSurveys] = partition(
         queuedSurveys,
         (survey) => survey.syncState === 'error',
@@ -27,8 +31,8 @@ export function useSyncOverview(): UseQueryResult<SyncOverview> {
       return {
         failedSurveys,
         pendingSurveys,
-        draftCount: (await surveyService.countUnsyncedSurveys()) - queuedSurveys.length,
-        lastSyncedAt: await syncService.getLastSyncTimestamp(),
+        draftCount: unsyncedCount - queuedSurveys.length,
+        lastSyncedAt,
       };
     },
   });
