@@ -1,14 +1,26 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
+from functools import cached_property
 from typing import Annotated, Any
 
 import orjson
 from fastapi import Depends, Request
-from sqlalchemy import URL, Column, CursorResult, Enum, Executable, make_url
+from sqlalchemy import (
+    URL,
+    AsyncAdaptedQueuePool,
+    Column,
+    CursorResult,
+    Enum,
+    Executable,
+    PoolProxiedConnection,
+    make_url,
+)
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
-from sqlalchemy.util import immutabledict
+from sqlalchemy.util import await_, immutabledict
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -16,6 +28,32 @@ POOL_TIMEOUT_SECONDS = 30
 CONNECT_TIMEOUT_SECONDS = 5
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class FairPool(AsyncAdaptedQueuePool):
+    """Serves requests in arrival order.
+
+    The base pool lets a new request take a connection ahead of those that wait. When many phones
+    sync at once, some then starve until they time out.
+    """
+
+    @cached_property
+    def _checkout_lock(self) -> asyncio.Lock:
+        return asyncio.Lock()
+
+    def connect(self) -> PoolProxiedConnection:
+        await_(self._acquire_checkout_lock())
+        try:
+            return super().connect()
+        finally:
+            self._checkout_lock.release()
+
+    async def _acquire_checkout_lock(self) -> None:
+        try:
+            async with asyncio.timeout(self.timeout()):
+                await self._checkout_lock.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(f"no connection in timeout_seconds={self.timeout()}") from error
 
 
 def get_utc_now() -> datetime:
@@ -42,6 +80,7 @@ def build_driver_url(database_url: str) -> URL:
 async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
     engine = create_async_engine(
         build_driver_url(database_url),
+        poolclass=FairPool,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_use_lifo=True,

@@ -77,7 +77,7 @@ def build_api(settings: Settings) -> FastAPI:
     api.add_middleware(
         GZipMiddleware,
         minimum_size=1400,
-        compresslevel=3,
+        compresslevel=6,
         exclude_content_types=UNCOMPRESSED_CONTENT_TYPES,
     )
     api.add_middleware(RequestLogMiddleware)

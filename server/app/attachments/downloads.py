@@ -5,8 +5,9 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 from pathvalidate import sanitize_filename
 
-from app.attachments.images import detect_image_type, get_thumbnail_path
+from app.attachments.images import detect_image_type
 from app.attachments.models import AttachmentRecord, get_attachment_key
+from app.attachments.thumbnails import get_thumbnail_path
 from app.storage import Storage
 
 PDF_TYPE = "application/pdf"

@@ -1,26 +1,17 @@
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
+"""Image decoding. The PDF process imports this, so it loads no web framework or ORM."""
+
 from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
-from uuid import UUID
 
 from PIL import Image, ImageOps
 
-from app.attachments.models import get_attachment_key
-from app.error_codes import ErrorCode
-from app.errors import ApiError
-from app.storage import Storage
-
-THUMBNAIL_SIZE = (480, 480)
 THUMBNAIL_QUALITY = 80
 # Bounds the memory of one decode. A JPEG is measured after the decoder's own downscaling.
 MAX_DECODED_PIXELS = 16_777_216
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 # Pillow reports a damaged file with any of these.
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
-
-_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="thumbnail")
 
 
 def detect_image_type(path: Path) -> str | None:
@@ -32,29 +23,6 @@ def detect_image_type(path: Path) -> str | None:
             return None
     # Pillow calls a JPEG with an embedded preview or depth map MPO.
     return "image/jpeg" if image.format == "MPO" else image.get_format_mimetype()
-
-
-async def get_thumbnail_path(storage: Storage, attachment_id: UUID) -> Path:
-    """Render the thumbnail on the first request, and reuse it afterwards."""
-    original_key = get_attachment_key(attachment_id)
-    thumbnail_key = f"thumbnails/{original_key}.jpg"
-    path = storage.get_path(thumbnail_key)
-    if not await asyncio.to_thread(path.exists):
-        await asyncio.wrap_future(
-            _executor.submit(_write_thumbnail, storage, original_key, thumbnail_key)
-        )
-    return path
-
-
-def _write_thumbnail(storage: Storage, original_key: str, thumbnail_key: str) -> None:
-    with storage.get_path(original_key).open("rb") as original:
-        try:
-            thumbnail = render_thumbnail(original, THUMBNAIL_SIZE)
-        except DECODE_ERRORS as error:
-            detail = f"attachment is not a decodable image of at most {MAX_DECODED_PIXELS} pixels"
-            raise ApiError(415, ErrorCode.NOT_AN_IMAGE, detail) from error
-    with storage.open_for_write(thumbnail_key) as target:
-        target.write(thumbnail)
 
 
 def render_thumbnail(original: BinaryIO, size: tuple[int, int]) -> bytes:

@@ -2,11 +2,12 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
+from app.attachments import service
 from app.attachments.downloads import build_original_response, build_thumbnail_response
 from app.attachments.models import AttachmentRecord
 from app.attachments.schemas import AttachmentReceipt, AttachmentUpload
-from app.attachments.service import store_attachment
 from app.auth.dependencies import CurrentUser
 from app.database import AUTOCOMMIT, SessionDep, release_connection
 from app.errors import NotFoundError
@@ -37,8 +38,13 @@ async def upload_attachment(
     request: Request, session: SessionDep, storage: StorageDep, survey: OwnSurvey
 ) -> AttachmentReceipt:
     """The file's size and SHA-256 must match its manifest entry. Repeating it is harmless."""
+    # Both queries are outside the block, so that no body is in memory while they wait.
+    expected_files = await service.list_expected_files(session, survey.id)
     async with read_upload(request, session, AttachmentUpload, MAX_ATTACHMENT_BYTES) as upload:
-        return await store_attachment(session, storage, survey.id, upload.id, upload.file.file)
+        await run_in_threadpool(
+            service.write_attachment, storage, expected_files, upload.id, upload.file.file
+        )
+    return await service.mark_attachment_stored(session, survey.id, upload.id)
 
 
 @router.get(

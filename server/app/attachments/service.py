@@ -1,15 +1,14 @@
 import hashlib
-from typing import BinaryIO
+from typing import BinaryIO, NamedTuple
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Uuid, bindparam
 from sqlmodel import and_, case, col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.models import AttachmentRecord, get_attachment_key
 from app.attachments.schemas import AttachmentReceipt, get_remote_url
-from app.database import execute_statement, release_connection
+from app.database import execute_statement
 from app.error_codes import ErrorCode
 from app.errors import ApiError
 from app.storage import CHUNK_BYTES, Storage
@@ -18,9 +17,9 @@ from app.surveys.models import SurveyRecord, SurveyStatus
 # In an UPDATE, a parameter named like a column, such as survey_id, would set that column.
 SURVEY_ID = bindparam("parent_id", type_=Uuid)
 ATTACHMENT_ID = bindparam("attachment_id", type_=Uuid)
-SELECT_EXPECTED_FILE = select(AttachmentRecord.byte_count, AttachmentRecord.sha256).where(
-    AttachmentRecord.id == ATTACHMENT_ID, AttachmentRecord.survey_id == SURVEY_ID
-)
+SELECT_EXPECTED_FILES = select(
+    AttachmentRecord.id, AttachmentRecord.byte_count, AttachmentRecord.sha256
+).where(AttachmentRecord.survey_id == SURVEY_ID)
 
 REMAINING_IDS = func.array_remove(SurveyRecord.missing_attachment_ids, ATTACHMENT_ID)
 COMPLETES_MANIFEST = and_(
@@ -52,22 +51,46 @@ MARK_STORED = (
 )
 
 
-async def store_attachment(
-    session: AsyncSession, storage: Storage, survey_id: UUID, attachment_id: UUID, source: BinaryIO
-) -> AttachmentReceipt:
-    """Make the file durable, and only then record it."""
-    ids = {"parent_id": survey_id, "attachment_id": attachment_id}
-    expected = (await execute_statement(session, SELECT_EXPECTED_FILE, ids)).first()
+class FileIdentity(NamedTuple):
+    byte_count: int
+    sha256: str
+
+
+async def list_expected_files(session: AsyncSession, survey_id: UUID) -> dict[UUID, FileIdentity]:
+    rows = await execute_statement(session, SELECT_EXPECTED_FILES, {"parent_id": survey_id})
+    return {row.id: FileIdentity(row.byte_count, row.sha256) for row in rows.all()}
+
+
+def write_attachment(
+    storage: Storage,
+    expected_files: dict[UUID, FileIdentity],
+    attachment_id: UUID,
+    source: BinaryIO,
+) -> None:
+    """Make the file durable if it matches its manifest entry. This blocks."""
+    expected = expected_files.get(attachment_id)
     if expected is None:
-        detail = f"attachment id={attachment_id} is in no manifest of survey_id={survey_id}"
+        detail = f"attachment id={attachment_id} is in none of the survey's manifests"
         raise ApiError(422, ErrorCode.UNKNOWN_ATTACHMENT, detail)
-    await release_connection(session)
+    digest = hashlib.sha256()
+    with storage.open_for_write(get_attachment_key(attachment_id)) as target:
+        while chunk := source.read(CHUNK_BYTES):
+            digest.update(chunk)
+            target.write(chunk)
+        actual = FileIdentity(target.tell(), digest.hexdigest())
+        if actual != expected:
+            detail = (
+                f"file has bytes={actual.byte_count} sha256={actual.sha256}; "
+                f"manifest has bytes={expected.byte_count} sha256={expected.sha256}"
+            )
+            raise ApiError(422, ErrorCode.ATTACHMENT_MISMATCH, detail)
 
-    key = get_attachment_key(attachment_id)
-    await run_in_threadpool(
-        _write_verified_file, storage, key, source, expected.byte_count, expected.sha256
-    )
 
+async def mark_attachment_stored(
+    session: AsyncSession, survey_id: UUID, attachment_id: UUID
+) -> AttachmentReceipt:
+    """Call only after `write_attachment`, so that no committed row lacks its file."""
+    ids = {"parent_id": survey_id, "attachment_id": attachment_id}
     survey = (await execute_statement(session, MARK_STORED, ids)).one()
     await session.commit()
     return AttachmentReceipt(
@@ -75,19 +98,3 @@ async def store_attachment(
         survey_status=survey.status,
         missing_attachment_ids=survey.missing_attachment_ids,
     )
-
-
-def _write_verified_file(
-    storage: Storage, key: str, source: BinaryIO, expected_bytes: int, expected_sha256: str
-) -> None:
-    digest = hashlib.sha256()
-    with storage.open_for_write(key) as target:
-        while chunk := source.read(CHUNK_BYTES):
-            digest.update(chunk)
-            target.write(chunk)
-        if (target.tell(), digest.hexdigest()) != (expected_bytes, expected_sha256):
-            detail = (
-                f"file has bytes={target.tell()} sha256={digest.hexdigest()}; "
-                f"manifest has bytes={expected_bytes} sha256={expected_sha256}"
-            )
-            raise ApiError(422, ErrorCode.ATTACHMENT_MISMATCH, detail)

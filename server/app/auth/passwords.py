@@ -6,10 +6,10 @@ from concurrent.futures import ThreadPoolExecutor
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
-# Argon2id with OWASP's recommended parameters. Each hash takes 19 MiB, so two threads bound the
-# memory that a burst of sign-ins can use.
+# Argon2id with OWASP's recommended parameters. Each hash takes 19 MiB, so one thread per worker
+# bounds the memory that a burst of sign-ins can use.
 _hasher = PasswordHasher(time_cost=2, memory_cost=19_456, parallelism=1)
-_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password")
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password")
 _dummy_hash = _hasher.hash(secrets.token_bytes())
 
 

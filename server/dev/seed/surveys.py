@@ -12,7 +12,7 @@ from shapely.affinity import translate
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.service import store_attachment
+from app.attachments.service import list_expected_files, mark_attachment_stored, write_attachment
 from app.auth.models import UserRecord
 from app.forms.schemas import FieldType, Form, list_fields
 from app.schemas import Location, Schema
@@ -74,7 +74,9 @@ async def seed_survey(
     await _submit_backdated(session, author, survey_id, submission)
     for attachment in attachments[: len(attachments) - demo.missing_attachment_count]:
         content = BytesIO(attachment.content)
-        await store_attachment(session, storage, survey_id, attachment.entry.id, content)
+        expected_files = await list_expected_files(session, survey_id)
+        write_attachment(storage, expected_files, attachment.entry.id, content)
+        await mark_attachment_stored(session, survey_id, attachment.entry.id)
     if demo.rejection_reason:
         await _reject_backdated(session, admin, survey_id, submission, demo.rejection_reason)
     if demo.corrected_answers:
