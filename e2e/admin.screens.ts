@@ -44,6 +44,7 @@ test('home, team and invites', async ({ app, captureScreen }) => {
   await app.pressButton('Cancel');
   await admin.goBack();
   await app.setOffline(true);
+  await app.getText('You’re offline').waitFor();
   await captureScreen('admin-invites-offline');
   await app.pressButton('New invite');
   await captureScreen('admin-invite-new');

@@ -52,6 +52,7 @@ export function ExportOptionsForm({
     fetchData: (api) => fetchExportEstimate(api, form.id, getSubmissionBounds(dayRange)),
   });
   const estimate = estimateQuery.data;
+  const surveyCount = estimate?.surveyCount ?? 0;
 
   function handleSubmit(): void {
     if (estimate) {
@@ -85,8 +86,8 @@ export function ExportOptionsForm({
         primary={
           <Button
             icon="export-variant"
-            label={estimate ? `Export ${formatCount(estimate.surveyCount, 'survey')}` : 'Export'}
-            isDisabled={!estimate?.surveyCount}
+            label={surveyCount > 0 ? `Export ${formatCount(surveyCount, 'survey')}` : 'Export'}
+            isDisabled={surveyCount === 0}
             onPress={handleSubmit}
           />
         }
