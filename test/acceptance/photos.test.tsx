@@ -254,3 +254,15 @@ describe('a file field', () => {
     expect(await screen.findByText(/Files can be up to 25 MB/)).toBeVisible();
   });
 });
+
+it('returns from Submit to a camera photo that failed to save', async () => {
+  const { phone } = await launchPhotoField();
+  phone.photos.selectPhoto(new Uint8Array([1, 2, 3]));
+  await pressButton(/^Take photo/);
+  await screen.findByText('A photo is waiting to be added');
+  await pressNext();
+
+  await pressSubmit();
+
+  expect(await findStep(2)).toBeVisible();
+});

@@ -93,3 +93,16 @@ export function listSurveyErrors(
     errors.map((error) => ({ ...error, stepIndex })),
   );
 }
+
+/** Returns an error for each field with a photo that failed to save and can be tried again. */
+export function listWaitingPhotoErrors(
+  steps: FormStep[],
+  waitingPhotos: AttachmentReferences,
+): SurveyError[] {
+  const message = 'A photo is waiting to be added. Try it again or discard it';
+  return steps.flatMap(({ fields }, formStepIndex) =>
+    fields
+      .filter(({ id }) => waitingPhotos.some(({ fieldId }) => fieldId === id))
+      .map(({ id }) => ({ stepIndex: formStepIndex + 1, fieldKey: id, message })),
+  );
+}

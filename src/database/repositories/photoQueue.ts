@@ -29,12 +29,6 @@ export async function completeCaptureRequest(
   }
 }
 
-/** Ignores failed photos, which wait for the user. */
-export async function hasQueuedPhotos(executor: Executor, surveyId: string): Promise<boolean> {
-  const condition = and(eq(queuedPhotos.surveyId, surveyId), isNull(queuedPhotos.errorCode));
-  return (await executor.$count(queuedPhotos, condition)) > 0;
-}
-
 /** Returns the queued photos of one survey, or of all surveys, oldest first. */
 export async function listQueuedPhotos(
   executor: Executor,

@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { DraftEditor } from './draftEditor';
 import type { Form } from '../../api/types';
 import { AppError, logError } from '../../core/errors';
+import { canRetryPhoto, isFailedPhoto } from '../../core/photos/capture';
 import { MAX_NAME_LENGTH } from '../../core/limits';
 import {
   canReopenSurvey,
@@ -16,7 +17,7 @@ import type { Executor } from '../../database/database';
 import { listAttachments } from '../../database/repositories/attachments';
 import { type FormVersion, getFormVersion } from '../../database/repositories/forms';
 import { dequeueSurveys } from '../../database/repositories/outbox';
-import { hasQueuedPhotos } from '../../database/repositories/photoQueue';
+import { listQueuedPhotos } from '../../database/repositories/photoQueue';
 import {
   countSurveysByStatus,
   countUnsyncedSurveys,
@@ -47,7 +48,8 @@ export interface SurveyWithForm {
 
 async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Promise<void> {
   const { steps } = await getFormVersion(transaction, survey.formId, survey.formVersion);
-  if (await hasQueuedPhotos(transaction, survey.id)) {
+  const queuedPhotos = await listQueuedPhotos(transaction, survey.id);
+  if (!queuedPhotos.every(isFailedPhoto)) {
     throw new AppError('photos_processing', `surveyId=${survey.id} has queued photos`);
   }
   const [error] = listSurveyErrors(survey, steps, await listAttachments(transaction, survey.id));
@@ -56,6 +58,9 @@ async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Pr
       'invalid_answer',
       `surveyId=${survey.id} has invalid fieldKey=${error.fieldKey}`,
     );
+  }
+  if (queuedPhotos.some(canRetryPhoto)) {
+    throw new AppError('photo_not_saved', `surveyId=${survey.id} has a recoverable failed photo`);
   }
 }
 

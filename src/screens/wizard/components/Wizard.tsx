@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AccuracyWarningDialog } from './AccuracyWarningDialog';
@@ -9,9 +10,14 @@ import { SubmitButton } from './SubmitButton';
 import type { FormStep } from '../../../api/types';
 import { Screen, ScreenBody } from '../../../components/layout';
 import { AnswerCards } from '../../../components/review/AnswerCards';
+import { canRetryPhoto } from '../../../core/photos/capture';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
 import { getReviewStepIndex } from '../../../core/surveys/survey';
-import { listSurveyErrors, type SurveyError } from '../../../core/surveys/surveyValidation';
+import {
+  listSurveyErrors,
+  listWaitingPhotoErrors,
+  type SurveyError,
+} from '../../../core/surveys/surveyValidation';
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { useStepNavigation } from '../hooks/useStepNavigation';
@@ -45,13 +51,20 @@ export function Wizard({
   const { attachments, queuedPhotos, failedPhotos } = useSurveyAttachments(surveyId);
   // Next counts the photos that are still processing. Submit waits for them.
   const countedAttachments = [...attachments, ...queuedPhotos];
+  const [recoverablePhotos, unusablePhotos] = partition(failedPhotos, canRetryPhoto);
+  const reviewStepIndex = getReviewStepIndex(steps);
 
   function listErrors(): SurveyError[] {
+    const content = editor.getContent();
     const checkedSteps = surveyId === null ? steps.map(omitAttachmentFields) : steps;
-    return listSurveyErrors(editor.getContent(), checkedSteps, countedAttachments);
+    // A recoverable photo blocks Submit, which would put it out of reach, but not Next.
+    const waitingPhotos = content.stepIndex === reviewStepIndex ? recoverablePhotos : [];
+    return [
+      ...listSurveyErrors(content, checkedSteps, countedAttachments),
+      ...listWaitingPhotoErrors(steps, waitingPhotos),
+    ];
   }
 
-  const reviewStepIndex = getReviewStepIndex(steps);
   const navigation = useStepNavigation({ editor, reviewStepIndex, listErrors, onSubmit });
   const { stepIndex } = navigation;
   const formStep = steps[stepIndex - 1];
@@ -79,7 +92,7 @@ export function Wizard({
           {notice}
           <FailedPhotoNotice
             steps={steps}
-            failedPhotos={failedPhotos}
+            failedPhotos={unusablePhotos}
             onEditStep={navigation.editStep}
           />
           <AnswerCards

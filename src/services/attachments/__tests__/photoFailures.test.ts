@@ -132,3 +132,19 @@ it('refuses Submit while a photo is being processed', async () => {
 
   await expect(driver.submitSurvey()).rejects.toMatchObject({ code: 'photos_processing' });
 });
+
+it('refuses Submit while a failed photo can be retried', async () => {
+  driver = await FieldDriver.createDriver();
+  await addFailedPhoto();
+
+  await expect(driver.submitSurvey()).rejects.toMatchObject({ code: 'photo_not_saved' });
+});
+
+it('allows Submit after the failed photo is discarded', async () => {
+  driver = await FieldDriver.createDriver();
+  const photo = await addFailedPhoto();
+
+  await driver.services.photoQueue.discardPhoto(photo.id);
+
+  await expect(driver.submitSurvey()).resolves.toBeUndefined();
+});
