@@ -42,7 +42,7 @@ function startExpo(
 ): ExecaChildProcess {
   return execa(process.execPath, [EXPO_CLI_PATH, 'start', ...expoArguments], {
     // Banksia uses no Expo service, and without EXPO_OFFLINE the CLI needs the internet to start.
-    env: { EXPO_OFFLINE: '1', BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
+    env: { ...process.env, EXPO_OFFLINE: '1', BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
     stdio,
     reject: false,
   });

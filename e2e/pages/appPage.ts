@@ -43,8 +43,10 @@ export class AppPage {
     return this.page.getByRole('tab', { name }).click();
   }
 
-  setOffline(isOffline: boolean): Promise<void> {
-    return this.page.context().setOffline(isOffline);
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.page.context().setOffline(isOffline);
+    // netinfo listens for this event, which some Chromium builds omit under emulation.
+    await this.page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
   }
 
   async enterInviteCode(inviteCode: string): Promise<void> {

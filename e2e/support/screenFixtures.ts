@@ -58,5 +58,3 @@ export const test = baseTest.extend<{ captureScreen: (name: string) => Promise<v
     });
   },
 });
-
-export { expect };

@@ -6,7 +6,7 @@ import { isFarFromSite } from '../../core/photos/photoWarnings';
 import { applyOpacity, darkPalette, radius, spacing } from '../../theme';
 import { Icon, type IconName } from '../ui';
 
-export interface PhotoBadge {
+interface PhotoBadge {
   /** Part of the tile's accessible name. */
   label: string;
   icon: IconName;

@@ -14,7 +14,3 @@ export async function setPreference(executor: Executor, key: string, value: stri
     .values({ key, value })
     .onConflictDoUpdate({ target: preferences.key, set: { value } });
 }
-
-export async function deletePreference(executor: Executor, key: string): Promise<void> {
-  await executor.delete(preferences).where(eq(preferences.key, key));
-}
