@@ -62,3 +62,7 @@ export async function createRejectedSurvey(context: TestContext, options = {}) {
   await runSync(context);
   return survey;
 }
+
+export function getSession({ appServices }: TestContext) {
+  return appServices.accountService.store.getState().session;
+}
