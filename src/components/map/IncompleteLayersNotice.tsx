@@ -1,21 +1,19 @@
-import type { ReactElement } from 'react';
+import { uniq } from 'es-toolkit/array';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { MapNotice } from './MapNotice';
 import type { IncompleteLayer } from './useLayerOverlays';
 
-const MAX_NAMED_LAYERS = 2;
-
-const MESSAGE_BUILDERS: Record<IncompleteLayer['reason'], (names: string) => string> = {
-  failed: (names) => `Couldn’t open ${names}. Hide and show to try again.`,
-  over_budget: (names) => `Some features of ${names} aren’t drawn. Zoom in to see them.`,
-  loading: (names) => `Loading ${names}…`,
+// They name no layer, because a long name would cover the map on a small phone.
+const NOTICES: Record<IncompleteLayer['reason'], ComponentProps<typeof MapNotice>> = {
+  over_budget: {
+    tone: 'warning',
+    icon: 'magnify-plus-outline',
+    message: 'Some features not drawn. Zoom in.',
+  },
+  loading: { tone: 'info', icon: 'layers-outline', message: 'Loading layers…' },
+  failed: { tone: 'error', message: 'A layer didn’t open. Remove it and download it again.' },
 };
-
-function describeLayers(layers: IncompleteLayer[]): string {
-  return layers.length > MAX_NAMED_LAYERS
-    ? `${layers.length} layers`
-    : layers.map(({ name }) => name).join(' and ');
-}
 
 interface IncompleteLayersNoticeProps {
   layers: IncompleteLayer[];
@@ -23,18 +21,7 @@ interface IncompleteLayersNoticeProps {
 
 /** Keeps a surveyor from mistaking features that are not drawn for empty ground. */
 export function IncompleteLayersNotice({ layers }: IncompleteLayersNoticeProps): ReactElement[] {
-  return Object.entries(MESSAGE_BUILDERS).flatMap(([reason, buildMessage]) => {
-    const affectedLayers = layers.filter((layer) => layer.reason === reason);
-    if (affectedLayers.length === 0) {
-      return [];
-    }
-    return (
-      <MapNotice
-        key={reason}
-        tone={reason === 'loading' ? 'info' : 'warning'}
-        icon={reason === 'over_budget' ? 'magnify-plus-outline' : 'layers-outline'}
-        message={buildMessage(describeLayers(affectedLayers))}
-      />
-    );
-  });
+  return uniq(layers.map((layer) => layer.reason)).map((reason) => (
+    <MapNotice key={reason} {...NOTICES[reason]} />
+  ));
 }

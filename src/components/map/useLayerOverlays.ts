@@ -12,7 +12,7 @@ const Z_INDEXES = { polygon: 1, mixed: 2, line: 3, point: 4 };
 
 /** A layer that is switched on, but is not drawn in full. */
 export interface IncompleteLayer {
-  name: string;
+  id: string;
   reason: 'over_budget' | 'loading' | 'failed';
 }
 
@@ -33,7 +33,7 @@ export function useLayerOverlays(layers: LocalLayer[], viewport: Viewport | null
   }, [openCopies, viewport]);
 
   const result: LayerOverlays = { overlays: [], incompleteLayers: [] };
-  for (const { id, name, style, opacity, geometryKind } of visibleLayers) {
+  for (const { id, style, opacity, geometryKind } of visibleLayers) {
     const selection = selectionsByLayerId.get(id);
     const unopenedLayer = unopenedLayers.find(({ layerId }) => layerId === id);
     if (viewport && selection) {
@@ -47,11 +47,11 @@ export function useLayerOverlays(layers: LocalLayer[], viewport: Viewport | null
     }
     if (unopenedLayer) {
       result.incompleteLayers.push({
-        name,
+        id,
         reason: unopenedLayer.hasFailed ? 'failed' : 'loading',
       });
     } else if (selection && selection.omittedCount > 0) {
-      result.incompleteLayers.push({ name, reason: 'over_budget' });
+      result.incompleteLayers.push({ id, reason: 'over_budget' });
     }
   }
   return result;

@@ -1,7 +1,7 @@
 import type { LocalLayer } from './localLayer';
 import type { Form } from '../../api/types';
 
-export interface LayerGroup {
+interface LayerGroup {
   /** Null for the layers that no published form uses. */
   form: Form | null;
   layers: LocalLayer[];

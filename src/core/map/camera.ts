@@ -34,7 +34,7 @@ export interface Viewport extends Camera, MapSize {
 }
 
 /** Returns the Web Mercator northing, on the scale of degrees of longitude. */
-export function projectLatitude(lat: number): number {
+function projectLatitude(lat: number): number {
   const radians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return Math.asinh(Math.tan(radians)) / RADIANS_PER_DEGREE;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProximityText } from './ProximityText';
 import { LayerTile } from '../../../components/map/LayerTile';
+import type { IncompleteLayer } from '../../../components/map/useLayerOverlays';
 import { AppText, Button, Toggle } from '../../../components/ui';
 import { type LayerDisplay, type LocalLayer, needsDownload } from '../../../core/layers/localLayer';
 import { useOpenCopies } from '../../../hooks/useLayers';
@@ -46,12 +47,23 @@ function OpacitySlider({ layer, onChange }: OpacitySliderProps): ReactElement {
 }
 
 interface LayerControlsProps extends OpacitySliderProps {
+  incompleteReason: IncompleteLayer['reason'] | undefined;
   onPan: () => void;
 }
 
 /** The distance, visibility and opacity of one downloaded layer. */
-export function LayerControls({ layer, onChange, onPan }: LayerControlsProps): ReactElement {
+export function LayerControls({
+  layer,
+  incompleteReason,
+  onChange,
+  onPan,
+}: LayerControlsProps): ReactElement {
   const [openCopy] = useOpenCopies([layer]).openCopies;
+  const warnings = [
+    incompleteReason === 'over_budget' && 'Partly drawn',
+    incompleteReason === 'failed' && 'Didn’t open',
+    needsDownload(layer) && 'Update available',
+  ].filter(Boolean);
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
@@ -63,9 +75,9 @@ export function LayerControls({ layer, onChange, onPan }: LayerControlsProps): R
           <AppText variant="detail" color="secondaryText">
             <ProximityText index={openCopy?.index} />
           </AppText>
-          {needsDownload(layer) && (
+          {warnings.length > 0 && (
             <AppText variant="detail" color="warning">
-              Update available
+              {warnings.join(' · ')}
             </AppText>
           )}
         </View>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { LayerControls } from './LayerControls';
 import { MapSheet } from './MapSheet';
+import type { IncompleteLayer } from '../../../components/map/useLayerOverlays';
 import { AppText, Button, DividedList } from '../../../components/ui';
 import type { BoundingBox } from '../../../core/geometry/coordinates';
 import type { LocalLayer } from '../../../core/layers/localLayer';
@@ -13,6 +14,7 @@ import type { DisplayChangeHandler } from '../hooks/useLayerDisplay';
 
 interface LayersSheetProps {
   layers: LocalLayer[];
+  incompleteLayers: IncompleteLayer[];
   maxHeight: number;
   onChangeDisplay: DisplayChangeHandler;
   onPan: (bounds: BoundingBox) => void;
@@ -21,6 +23,7 @@ interface LayersSheetProps {
 
 export function LayersSheet({
   layers,
+  incompleteLayers,
   onChangeDisplay,
   onPan,
   ...sheetProps
@@ -49,6 +52,7 @@ export function LayersSheet({
       <LayerControls
         key={id}
         layer={layer}
+        incompleteReason={incompleteLayers.find((candidate) => candidate.id === id)?.reason}
         onChange={(change) => onChangeDisplay(id, change)}
         onPan={() => onPan(copy.bbox)}
       />

@@ -77,6 +77,7 @@ export function ProjectMap(): ReactElement {
       {isLayersSheetOpen && (
         <LayersSheet
           layers={layers}
+          incompleteLayers={incompleteLayers}
           maxHeight={framing.maxSheetHeight}
           onChangeDisplay={changeDisplay}
           onPan={framing.showBounds}
