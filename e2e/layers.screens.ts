@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
 
+import { buildPoint } from '../test/factories/layers';
 import { MapPage } from './pages/mapPage';
 import { test } from './support/screenFixtures';
-import { buildPoint } from '../test/factories/layers';
 
 const LONG_FILE_NAME =
   'hazardous_trees_marked_by_the_second_strike_team_along_the_eastern_containment_line.geojson';

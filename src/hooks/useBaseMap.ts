@@ -1,6 +1,6 @@
+import type { BaseMap } from '../platform/map';
 import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
-import type { BaseMap } from '../platform/map';
 
 /** The base map that the user last chose. */
 export function useBaseMap(): BaseMap {

@@ -1,10 +1,10 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
+import type { LayerIndex } from '../core/layers/layerIndex';
+import type { LocalLayer } from '../core/layers/localLayer';
 import { useActiveProject } from './useActiveProject';
 import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
-import type { LayerIndex } from '../core/layers/layerIndex';
-import type { LocalLayer } from '../core/layers/localLayer';
 
 /** A downloaded copy whose index is in memory. */
 export interface OpenCopy {

@@ -4,11 +4,11 @@ import { uniq } from 'es-toolkit/array';
 import { attempt } from 'es-toolkit/util';
 import type { Context, Hono } from 'hono';
 
-import { requireAdmin, requireFound, requireMember, ResponseError } from './access';
-import type { ServerState } from './state';
 import type { Layer, LayerUpdate } from '../../src/api/types';
 import { getBounds } from '../../src/core/geometry/bounds';
 import { encodeNormalForm, type LayerFeature, listParts } from '../factories/layers';
+import { requireAdmin, requireFound, requireMember, ResponseError } from './access';
+import type { ServerState } from './state';
 
 type UploadedFeature = LayerFeature | { geometry: null };
 type LayerSettings = Pick<Layer, 'projectId'> & Partial<Layer>;

@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
-import { openTab } from './controls';
 import type { Coordinates } from '../../src/core/geometry/coordinates';
+import { openTab } from './controls';
 
 export const MAP_SIZE = { width: 390, height: 760 };
 

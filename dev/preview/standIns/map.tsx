@@ -13,10 +13,10 @@ import {
 } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { location } from './location';
-import { createLocationLayers, createPinLayer, createShapeLayer, GridLines } from './mapLayers';
 import { MAX_ZOOM } from '../../../src/core/map/camera';
 import type { BaseMap, MapAdapter, MapViewProps } from '../../../src/platform/map';
+import { location } from './location';
+import { createLocationLayers, createPinLayer, createShapeLayer, GridLines } from './mapLayers';
 
 const GROUND_COLORS: Record<BaseMap, { light: string; dark: string }> = {
   standard: { light: '#e9eee2', dark: '#1f2b2c' },

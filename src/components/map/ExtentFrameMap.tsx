@@ -2,12 +2,12 @@ import { round } from 'es-toolkit/math';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import { MapCanvas } from './MapCanvas';
-import { createExtentOverlay } from './overlayStyle';
-import { useMapCamera } from './useMapCamera';
 import type { BoundingBox } from '../../core/geometry/coordinates';
 import { createViewport, type Viewport } from '../../core/map/camera';
 import { createStyles, radius, spacing, usePalette } from '../../theme';
+import { MapCanvas } from './MapCanvas';
+import { createExtentOverlay } from './overlayStyle';
+import { useMapCamera } from './useMapCamera';
 
 const FRAME_INSET = spacing.xxl;
 const FRAME_PADDING = { top: FRAME_INSET, bottom: FRAME_INSET, horizontal: FRAME_INSET };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { createExtentOverlay } from './overlayStyle';
-import { StillMap } from './StillMap';
 import type { BoundingBox } from '../../core/geometry/coordinates';
 import { usePalette } from '../../theme';
+import { createExtentOverlay } from './overlayStyle';
+import { StillMap } from './StillMap';
 
 interface ExtentMapProps {
   extent: BoundingBox;

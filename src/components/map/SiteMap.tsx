@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getPinColor } from './pinColor';
-import { StillMap } from './StillMap';
 import { getBounds } from '../../core/geometry/bounds';
 import type { Coordinates } from '../../core/geometry/coordinates';
 import type { LocalSurveyStatus } from '../../core/surveys/survey';
 import { useLayers } from '../../hooks/useLayers';
+import { getPinColor } from './pinColor';
+import { StillMap } from './StillMap';
 
 interface SiteMapProps {
   location: Coordinates;

@@ -1,9 +1,9 @@
 import { type ComponentProps, type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { LayerMap } from './LayerMap';
-import { DEFAULT_PADDING, useMapCamera } from './useMapCamera';
 import type { BoundingBox } from '../../core/geometry/coordinates';
 import { fitCamera } from '../../core/map/camera';
+import { LayerMap } from './LayerMap';
+import { DEFAULT_PADDING, useMapCamera } from './useMapCamera';
 
 interface StillMapProps extends Pick<
   ComponentProps<typeof LayerMap>,

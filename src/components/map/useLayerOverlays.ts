@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { createLayerStyle } from './overlayStyle';
 import type { LocalLayer } from '../../core/layers/localLayer';
 import { selectShapes } from '../../core/layers/shapeSelection';
 import { getMetresPerPoint, type Viewport } from '../../core/map/camera';
 import { useOpenCopies } from '../../hooks/useLayers';
 import type { MapOverlay } from '../../platform/map';
+import { createLayerStyle } from './overlayStyle';
 
 /** Lines are drawn over polygons, and points over both. */
 const Z_INDEXES = { polygon: 1, mixed: 2, line: 3, point: 4 };

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../geometry/coordinates';
 import {
   getPartKind,
   getPartSize,
@@ -6,7 +7,6 @@ import {
   MICRODEGREES_PER_DEGREE,
   type Run,
 } from './layerIndex';
-import type { Coordinates } from '../geometry/coordinates';
 
 /** Counts the segments of `run` that cross the ray going east from `position`. */
 function countCrossings({ coordinates }: LayerIndex, run: Run, position: Coordinates): number {

@@ -2,12 +2,12 @@ import { partition } from 'es-toolkit/array';
 import { unescape, upperFirst, words } from 'es-toolkit/string';
 import { z } from 'zod';
 
-import type { FeatureProperties } from './normalForm';
-import type { Proximity } from './proximity';
 import { formatDateTime } from '../formatting/dates';
 import { formatInteger } from '../formatting/quantities';
 import { getCompassDirection } from '../geometry/compass';
 import type { Coordinates } from '../geometry/coordinates';
+import type { FeatureProperties } from './normalForm';
+import type { Proximity } from './proximity';
 
 // Layers converted from KML or an RSS feed carry HTML in their descriptions.
 const LINE_BREAK_TAG_PATTERN = /\s*<(?:br\s*\/?|\/(?:p|div|tr|li))>\s*/gi;

@@ -1,6 +1,10 @@
 import { sortBy } from 'es-toolkit/array';
 import polylabel from 'polylabel';
 
+import { type Coordinates, getDistanceM } from '../geometry/coordinates';
+import { getRingArea, getSquaredSegmentDistance } from '../geometry/planar';
+import { getDegreesPerPoint, getLatitudeScale } from '../map/camera';
+import type { ShapeKind } from '../map/shapes';
 import { findContainingParts } from './containment';
 import {
   getChildRange,
@@ -12,10 +16,6 @@ import {
   type Run,
 } from './layerIndex';
 import { buildOutline } from './shapeSelection';
-import { type Coordinates, getDistanceM } from '../geometry/coordinates';
-import { getRingArea, getSquaredSegmentDistance } from '../geometry/planar';
-import { getDegreesPerPoint, getLatitudeScale } from '../map/camera';
-import type { ShapeKind } from '../map/shapes';
 
 /** In screen points. */
 const FINGER_RADIUS = 20;

@@ -1,6 +1,7 @@
 import { shuffle } from 'es-toolkit/array';
 import Flatbush from 'flatbush';
 
+import type { BoundingBox } from '../geometry/coordinates';
 import {
   getChildRange,
   type LayerIndex,
@@ -10,7 +11,6 @@ import {
 import { type ParsedLayer, parseNormalForm } from './normalForm';
 import { buildSimplificationTrees } from './simplification';
 import { scaleProgress, type SteppedTask } from './steppedTask';
-import type { BoundingBox } from '../geometry/coordinates';
 
 const SEGMENTS_PER_RUN = 32;
 /** Half of Flatbush's default, which makes a nearest-neighbour search measure fewer boxes. */

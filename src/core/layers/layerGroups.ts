@@ -1,5 +1,5 @@
-import type { LocalLayer } from './localLayer';
 import type { Form } from '../../api/types';
+import type { LocalLayer } from './localLayer';
 
 interface LayerGroup {
   /** Null for the layers that no published form uses. */

@@ -1,8 +1,8 @@
 // Reads the server's normal form: compact ASCII GeoJSON with one feature on each line.
 // A single feature can be the whole file, so its coordinates are parsed in slices.
+import type { ShapeKind } from '../map/shapes';
 import { MICRODEGREES_PER_DEGREE, PART_KINDS } from './layerIndex';
 import { scaleProgress, type SteppedTask } from './steppedTask';
-import type { ShapeKind } from '../map/shapes';
 
 const SLICE_LENGTH = 65_536;
 const GEOMETRY_START_PATTERN =

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit/math';
 // It reads Flatbush's internal queue, which 4.9 lacks, so package.json pins both versions.
 import { around } from 'geoflatbush';
 
+import { type Coordinates, getDistanceM } from '../geometry/coordinates';
 import { findContainingParts } from './containment';
 import {
   getChildRange,
@@ -11,7 +12,6 @@ import {
   type LayerIndex,
   VALUES_PER_RUN,
 } from './layerIndex';
-import { type Coordinates, getDistanceM } from '../geometry/coordinates';
 
 /** geoflatbush compares cosines, which resolve short distances only to about 0.1 m. */
 const SEARCH_SLACK_M = 0.5;

@@ -1,10 +1,10 @@
 import { sortBy } from 'es-toolkit/array';
 
-import { getChildRange, getPartKind, type LayerIndex, MICRODEGREES_PER_DEGREE } from './layerIndex';
-import { createPathSimplifier, type PathSimplifier } from './simplification';
 import type { BoundingBox } from '../geometry/coordinates';
 import { getDegreesPerPoint, type Viewport } from '../map/camera';
 import type { Shape, Vertex } from '../map/shapes';
+import { getChildRange, getPartKind, type LayerIndex, MICRODEGREES_PER_DEGREE } from './layerIndex';
+import { createPathSimplifier, type PathSimplifier } from './simplification';
 
 interface ShapeBudget {
   shapeCount: number;

@@ -6,12 +6,12 @@
 // is at `node + 1` and its right child at `node + split - first`.
 import { clamp } from 'es-toolkit/math';
 
-import { getChildRange, type LayerIndex, MICRODEGREES_PER_DEGREE } from './layerIndex';
-import type { SteppedTask } from './steppedTask';
 import type { BoundingBox } from '../geometry/coordinates';
 import { getSquaredSegmentDistance } from '../geometry/planar';
 import { getLatitudeScale } from '../map/camera';
 import type { Vertex } from '../map/shapes';
+import { getChildRange, type LayerIndex, MICRODEGREES_PER_DEGREE } from './layerIndex';
+import type { SteppedTask } from './steppedTask';
 
 /** Bounds the depth of the tree. A spiral or a staircase would otherwise take quadratic time. */
 const MIN_SPLIT_FRACTION = 1 / 16;

@@ -1,3 +1,5 @@
+import { type Coordinates, getDistanceM } from '../geometry/coordinates';
+import type { LocalSurveyStatus } from '../surveys/survey';
 import {
   type Camera,
   createViewport,
@@ -6,8 +8,6 @@ import {
   getMetresPerPoint,
   type Viewport,
 } from './camera';
-import { type Coordinates, getDistanceM } from '../geometry/coordinates';
-import type { LocalSurveyStatus } from '../surveys/survey';
 
 export const MAX_UNCLUSTERED_PINS = 60;
 /** These three are in screen points. */

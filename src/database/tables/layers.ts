@@ -1,8 +1,8 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { projects } from './projects';
 import type { Layer } from '../../api/types';
 import type { LayerCopy } from '../../core/layers/localLayer';
+import { projects } from './projects';
 
 export const layers = sqliteTable('layers', {
   id: text().primaryKey(),

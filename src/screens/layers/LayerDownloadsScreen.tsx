@@ -1,13 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { DownloadSummaryCard } from './components/DownloadSummaryCard';
-import { LayerDownloadRow } from './components/LayerDownloadRow';
-import { NoLayersMessage } from './components/NoLayersMessage';
 import { Screen, ScreenBody, StackHeader, useSyncRefreshControl } from '../../components/layout';
 import { ListCard, QueryContent, SectionTitle } from '../../components/ui';
 import { groupLayersByForm } from '../../core/layers/layerGroups';
 import { useForms } from '../../hooks/useForms';
 import { useLayers } from '../../hooks/useLayers';
+import { DownloadSummaryCard } from './components/DownloadSummaryCard';
+import { LayerDownloadRow } from './components/LayerDownloadRow';
+import { NoLayersMessage } from './components/NoLayersMessage';
 
 export function LayerDownloadsScreen(): ReactElement {
   const layersQuery = useLayers();

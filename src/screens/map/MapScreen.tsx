@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ProjectMap } from './components/ProjectMap';
 import { Screen, StateScreen } from '../../components/layout';
 import { useActiveProject } from '../../hooks/useActiveProject';
 import { useViewAdapters } from '../../hooks/useServices';
+import { ProjectMap } from './components/ProjectMap';
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,4 +1,3 @@
-import { runSteppedTask, type TaskOptions } from './runSteppedTask';
 import { AppError } from '../../core/errors';
 import { buildLayerIndex } from '../../core/layers/indexBuilder';
 import { encodeIndexFile, readIndexFile } from '../../core/layers/indexFile';
@@ -6,6 +5,7 @@ import type { LayerIndex } from '../../core/layers/layerIndex';
 import type { LayerCopy } from '../../core/layers/localLayer';
 import { type FeatureProperties, parseProperties } from '../../core/layers/normalForm';
 import type { DeviceAdapters } from '../../platform/adapters';
+import { runSteppedTask, type TaskOptions } from './runSteppedTask';
 
 const INDEX_SUFFIX = '.index';
 

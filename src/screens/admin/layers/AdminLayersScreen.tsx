@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LayerUploadStatus } from './components/LayerUploadStatus';
-import { useLayerUpload } from './hooks/useLayerUpload';
 import type { Layer } from '../../../api/types';
 import { ActionBar, Screen, ScreenBody, StackHeader } from '../../../components/layout';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
@@ -21,6 +19,8 @@ import { useActiveProject } from '../../../hooks/useActiveProject';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { useUserServices } from '../../../hooks/useServices';
+import { LayerUploadStatus } from './components/LayerUploadStatus';
+import { useLayerUpload } from './hooks/useLayerUpload';
 
 export function AdminLayersScreen(): ReactElement {
   const navigation = useNavigation();

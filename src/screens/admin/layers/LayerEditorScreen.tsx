@@ -1,11 +1,11 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LayerEditor } from './components/LayerEditor';
 import { Screen, ScreenBody, StackHeader } from '../../../components/layout';
 import { QueryContent, StateMessage } from '../../../components/ui';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useUserServices } from '../../../hooks/useServices';
+import { LayerEditor } from './components/LayerEditor';
 
 export function LayerEditorScreen({ route }: StaticScreenProps<{ layerId: string }>): ReactElement {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LayerDownloadAction } from './LayerDownloadAction';
 import { LayerTile } from '../../../components/map/LayerTile';
 import { AppText, FieldError, ListRow, ProgressBar } from '../../../components/ui';
 import { getMessageForCode } from '../../../core/errorMessages';
@@ -10,6 +9,7 @@ import { type LocalLayer, needsDownload } from '../../../core/layers/localLayer'
 import { type DownloadProgress, isInProgress } from '../../../stores/layerDownloadStore';
 import { spacing } from '../../../theme';
 import { useDownloadState } from '../hooks/useDownloadState';
+import { LayerDownloadAction } from './LayerDownloadAction';
 
 function describeProgress({ bytes }: LocalLayer, { phase, fraction }: DownloadProgress): string {
   switch (phase) {

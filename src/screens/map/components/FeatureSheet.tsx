@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MapSheet } from './MapSheet';
-import { ProximityText } from './ProximityText';
 import { LayerTile } from '../../../components/map/LayerTile';
 import { Button, DetailRow, DividedList, ErrorNotice, ListRow } from '../../../components/ui';
 import { formatInteger } from '../../../core/formatting/quantities';
@@ -14,6 +12,8 @@ import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useUserServices } from '../../../hooks/useServices';
 import { FormPickerSheet } from '../../surveys/components/FormPickerSheet';
 import type { SelectedFeature } from '../hooks/useFeatureSelection';
+import { MapSheet } from './MapSheet';
+import { ProximityText } from './ProximityText';
 
 interface FeatureSheetProps {
   feature: SelectedFeature;

@@ -2,13 +2,13 @@ import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProximityText } from './ProximityText';
 import { LayerTile } from '../../../components/map/LayerTile';
 import type { IncompleteLayer } from '../../../components/map/useLayerOverlays';
 import { AppText, Button, Toggle } from '../../../components/ui';
 import { type LayerDisplay, type LocalLayer, needsDownload } from '../../../core/layers/localLayer';
 import { useOpenCopies } from '../../../hooks/useLayers';
 import { applyOpacity, sizes, spacing, usePalette } from '../../../theme';
+import { ProximityText } from './ProximityText';
 
 /** Each step recolours every shape of the layer, so a full drag has only 20. */
 const OPACITY_STEP_PERCENT = 5;

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LayerControls } from './LayerControls';
-import { MapSheet } from './MapSheet';
 import type { IncompleteLayer } from '../../../components/map/useLayerOverlays';
 import { AppText, Button, DividedList } from '../../../components/ui';
 import type { BoundingBox } from '../../../core/geometry/coordinates';
@@ -11,6 +9,8 @@ import type { LocalLayer } from '../../../core/layers/localLayer';
 import { LayerDownloadRow } from '../../layers/components/LayerDownloadRow';
 import { NoLayersMessage } from '../../layers/components/NoLayersMessage';
 import type { DisplayChangeHandler } from '../hooks/useLayerDisplay';
+import { LayerControls } from './LayerControls';
+import { MapSheet } from './MapSheet';
 
 interface LayersSheetProps {
   layers: LocalLayer[];

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { MapChip } from './MapChip';
 import { MapNotice } from '../../../components/map/MapNotice';
 import type { Action } from '../../../components/ui';
 import { formatAccuracy } from '../../../core/formatting/locations';
@@ -10,6 +9,7 @@ import { useAppServices } from '../../../hooks/useServices';
 import { useErrorToast } from '../../../hooks/useToast';
 import { openSystemSettings } from '../../../platform/systemSettings';
 import type { LocationState } from '../../../stores/locationStore';
+import { MapChip } from './MapChip';
 
 type LocationProblem = 'denied' | 'blocked' | 'services_off' | 'approximate';
 

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BaseMapButton } from './BaseMapButton';
-import { AccuracyChip, LocationBanner } from './LocationStatus';
-import { MapChip } from './MapChip';
 import { MapButton } from '../../../components/map/MapButton';
 import { useBaseMap } from '../../../hooks/useBaseMap';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { applyOpacity, spacing, usePalette } from '../../../theme';
+import { BaseMapButton } from './BaseMapButton';
+import { AccuracyChip, LocationBanner } from './LocationStatus';
+import { MapChip } from './MapChip';
 
 interface MapControlsProps {
   onOpenLayers: () => void;

@@ -1,10 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { FeatureSheet } from './FeatureSheet';
-import { LayersSheet } from './LayersSheet';
-import { MapControls } from './MapControls';
-import { MapKey } from './MapKey';
-import { OverlappingSurveysSheet } from './OverlappingSurveysSheet';
 import { IncompleteLayersNotice } from '../../../components/map/IncompleteLayersNotice';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { MapNotice } from '../../../components/map/MapNotice';
@@ -19,6 +14,11 @@ import { useMapFraming } from '../hooks/useMapFraming';
 import { useMapLocation } from '../hooks/useMapLocation';
 import { useSurveyPins } from '../hooks/useSurveyPins';
 import { useSurveySites } from '../hooks/useSurveySites';
+import { FeatureSheet } from './FeatureSheet';
+import { LayersSheet } from './LayersSheet';
+import { MapControls } from './MapControls';
+import { MapKey } from './MapKey';
+import { OverlappingSurveysSheet } from './OverlappingSurveysSheet';
 
 export function ProjectMap(): ReactElement {
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);

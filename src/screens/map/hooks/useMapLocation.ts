@@ -2,13 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import type { MapFraming } from './useMapFraming';
 import { getBounds } from '../../../core/geometry/bounds';
 import { SITE_ZOOM } from '../../../core/map/camera';
 import type { SurveySite } from '../../../core/map/surveyPins';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { useAppServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
+import type { MapFraming } from './useMapFraming';
 
 interface MapLocation {
   showsUserLocation: boolean;

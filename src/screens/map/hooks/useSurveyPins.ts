@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import type { MapFraming } from './useMapFraming';
 import { getPinColor } from '../../../components/map/pinColor';
 import { SURVEY_STATUS_APPEARANCE } from '../../../components/surveyStatus';
 import { formatCount } from '../../../core/formatting/quantities';
@@ -16,6 +15,7 @@ import {
 } from '../../../core/map/surveyPins';
 import type { MapPin } from '../../../platform/map';
 import { lightPalette } from '../../../theme';
+import type { MapFraming } from './useMapFraming';
 
 interface SurveyPins {
   pins: MapPin[];

@@ -2,9 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { LayerFileCard } from './LayerFileCard';
-import { LayerSettingsFields } from './LayerSettingsFields';
-import { LayerUploadStatus } from './LayerUploadStatus';
 import { ActionBar, FormBody, Screen, StackHeader } from '../../../../components/layout';
 import { Button, ConfirmDialog, ErrorNotice } from '../../../../components/ui';
 import {
@@ -19,6 +16,9 @@ import { useUserServices } from '../../../../hooks/useServices';
 import { useToast } from '../../../../hooks/useToast';
 import { useValidatedForm } from '../../../../hooks/useValidatedForm';
 import { useLayerUpload } from '../hooks/useLayerUpload';
+import { LayerFileCard } from './LayerFileCard';
+import { LayerSettingsFields } from './LayerSettingsFields';
+import { LayerUploadStatus } from './LayerUploadStatus';
 
 interface LayerEditorProps {
   layer: LocalLayer;
