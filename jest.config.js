@@ -43,7 +43,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/nativeModules.js',
       '<rootDir>/test/setup/mapModules.js',
-      '<rootDir>/test/setup/queryNotifications.js',
+      '<rootDir>/test/setup/testingLibrary.js',
     ],
   };
 }

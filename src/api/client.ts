@@ -8,7 +8,7 @@ import { createStatusError, isSuccessStatus, parseResponse } from './responses';
 const REQUEST_TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 60_000;
 
-export interface Authentication {
+interface Authentication {
   /** Throws an `unauthenticated` error when the user is signed out. */
   getToken(): string;
   onTokenRefused(token: string): void;

@@ -7,6 +7,7 @@ import { AppError, type AppErrorCode } from '../core/errors';
 const errorBodySchema = z.object({ code: z.string(), detail: z.string() });
 
 const CODES_BY_STATUS: Partial<Record<number, AppErrorCode>> = {
+  403: 'access_denied',
   404: 'not_found',
   413: 'payload_too_large',
 };

@@ -42,6 +42,7 @@ const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   invite_predates_removal: 'That code no longer works for you. Ask your coordinator for a new one.',
 
   membership_removed: 'You’re no longer in this project. Ask your coordinator for a new invite.',
+  access_denied: 'You don’t have access to that. Check with your coordinator.',
   admin_required: 'Only a project admin can do that.',
   last_admin: 'A project needs at least one admin. Make someone else an admin first.',
 

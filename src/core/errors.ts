@@ -10,6 +10,7 @@ export type AppErrorCode =
   | 'timeout'
   | 'cancelled'
   | 'invalid_response'
+  | 'access_denied'
   | 'storage_full'
   | 'database_too_new'
   | 'survey_locked'

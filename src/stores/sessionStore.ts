@@ -7,7 +7,7 @@ export type Session<Services> =
   | { status: 'signed_out'; lastEmail: string | null }
   | { status: 'signed_in'; services: Services };
 
-export type SessionStore<Services> = StoreApi<{ session: Session<Services> }>;
+type SessionStore<Services> = StoreApi<{ session: Session<Services> }>;
 
 export function createSessionStore<Services>(): SessionStore<Services> {
   return createStore<{ session: Session<Services> }>(() => ({ session: { status: 'loading' } }));

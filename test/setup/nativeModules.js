@@ -3,8 +3,6 @@ require('react-native-gesture-handler/jestSetup');
 
 Object.assign(globalThis, globalThis.nodeFetchGlobals);
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
-
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>

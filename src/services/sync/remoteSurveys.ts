@@ -33,7 +33,7 @@ function convertAttachments(survey: Survey): RemoteAttachmentRow[] {
   }));
 }
 
-export async function storeRemoteSurveys(transaction: Executor, surveys: Survey[]): Promise<void> {
+async function storeRemoteSurveys(transaction: Executor, surveys: Survey[]): Promise<void> {
   const surveyIds = surveys.map((survey) => survey.id);
   await saveSurveys(transaction, surveys.map(convertSurvey));
   await replaceAttachments(transaction, surveyIds, surveys.flatMap(convertAttachments));
