@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from app.attachments.router import router as attachments_router
 from app.auth.router import router as auth_router
 from app.body_limit import BodyLimitMiddleware
+from app.compression import MIN_COMPRESSED_BYTES
 from app.database import open_database
 from app.error_handlers import register_error_handlers
 from app.errors import ErrorBody
@@ -76,8 +77,8 @@ def build_api(settings: Settings) -> FastAPI:
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(
         GZipMiddleware,
-        minimum_size=1400,
-        compresslevel=6,
+        minimum_size=MIN_COMPRESSED_BYTES,
+        compresslevel=3,
         exclude_content_types=UNCOMPRESSED_CONTENT_TYPES,
     )
     api.add_middleware(RequestLogMiddleware)

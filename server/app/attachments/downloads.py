@@ -8,10 +8,15 @@ from pathvalidate import sanitize_filename
 from app.attachments.images import detect_image_type
 from app.attachments.models import AttachmentRecord, get_attachment_key
 from app.attachments.thumbnails import get_thumbnail_path
-from app.storage import Storage
+from app.storage import CHUNK_BYTES, Storage
 
 PDF_TYPE = "application/pdf"
 BINARY_TYPE = "application/octet-stream"
+
+
+class AttachmentResponse(FileResponse):
+    # Each chunk costs a thread hand-off, and the default is 64 KB.
+    chunk_size = CHUNK_BYTES
 
 
 def _build_headers(etag: str) -> dict[str, str]:
@@ -36,7 +41,7 @@ async def build_original_response(
     path = storage.get_path(get_attachment_key(attachment.id))
     image_type = await run_in_threadpool(detect_image_type, path)
     document_type = PDF_TYPE if attachment.mime == PDF_TYPE else BINARY_TYPE
-    return FileResponse(
+    return AttachmentResponse(
         path,
         headers=_build_headers(etag),
         media_type=image_type or document_type,
@@ -52,4 +57,4 @@ async def build_thumbnail_response(
     if _is_cached(request, etag):
         return Response(status_code=304, headers=_build_headers(etag))
     path = await get_thumbnail_path(storage, attachment.id)
-    return FileResponse(path, headers=_build_headers(etag), media_type="image/jpeg")
+    return AttachmentResponse(path, headers=_build_headers(etag), media_type="image/jpeg")

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Request
 
 from app.auth.dependencies import CurrentUser
+from app.compression import AcceptsGzip
 from app.database import AUTOCOMMIT, SessionDep
 from app.errors import NotFoundError
 from app.layers import service
@@ -71,9 +72,8 @@ async def delete_layer(session: SessionDep, storage: StorageDep, layer: Editable
     responses={200: {"content": {GeoJsonResponse.media_type: {"schema": {"type": "object"}}}}},
 )
 async def download_layer_file(
-    request: Request, session: SessionDep, storage: StorageDep, layer: ReadableLayer
+    session: SessionDep, storage: StorageDep, layer: ReadableLayer, accepts_gzip: AcceptsGzip
 ) -> GeoJsonResponse:
-    accepts_gzip = "gzip" in request.headers.get("Accept-Encoding", "")
     return await build_download_response(session, storage, layer.id, accepts_gzip)
 
 

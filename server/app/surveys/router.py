@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from app.auth.dependencies import CurrentUser
+from app.compression import AcceptsGzip, build_json_response
 from app.database import AUTOCOMMIT, SessionDep
 from app.projects.access import ProjectAdmin
 from app.surveys import pull, queries, review, submission
@@ -22,9 +23,9 @@ from app.surveys.schemas import (
 router = APIRouter(tags=["surveys"])
 
 
-def build_page_response(page: queries.JsonObject) -> Response:
+async def build_page_response(page: queries.JsonObject, accepts_gzip: bool) -> Response:
     """Skips response validation, since each survey was validated when it was stored."""
-    return Response(queries.serialize_json(page), media_type="application/json")
+    return await build_json_response(queries.serialize_json(page), accepts_gzip)
 
 
 @router.put("/surveys/{survey_id}")
@@ -37,10 +38,14 @@ async def submit_survey(
 
 @router.get("/surveys", response_model=SurveyPage, dependencies=[AUTOCOMMIT])
 async def pull_surveys(
-    query: Annotated[PullQuery, Query()], session: SessionDep, user: CurrentUser
+    query: Annotated[PullQuery, Query()],
+    session: SessionDep,
+    user: CurrentUser,
+    accepts_gzip: AcceptsGzip,
 ) -> Response:
     """Surveys changed since `cursor`. `projectId` defaults to the user's default project."""
-    return build_page_response(await pull.pull_changes(session, user, query))
+    page = await pull.pull_changes(session, user, query)
+    return await build_page_response(page, accepts_gzip)
 
 
 @router.get("/surveys/{survey_id}")
@@ -64,7 +69,11 @@ async def reject_survey(
 
 @router.get("/projects/{project_id}/surveys", response_model=ReviewPage)
 async def search_surveys(
-    query: Annotated[ReviewQuery, Query()], session: SessionDep, admin: ProjectAdmin
+    query: Annotated[ReviewQuery, Query()],
+    session: SessionDep,
+    admin: ProjectAdmin,
+    accepts_gzip: AcceptsGzip,
 ) -> Response:
     """Most recently received first. Each word of `search` must match the site or the author."""
-    return build_page_response(await review.search_surveys(session, admin.project_id, query))
+    page = await review.search_surveys(session, admin.project_id, query)
+    return await build_page_response(page, accepts_gzip)

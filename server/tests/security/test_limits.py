@@ -83,7 +83,9 @@ def test_unusable_json_is_an_invalid_request(client, content):
 
 
 @pytest.mark.parametrize(
-    "content", [b"", b"garbage", MULTIPART_FILE_PREFIX], ids=["empty", "no boundary", "truncated"]
+    "content",
+    [b"", b"plain text", MULTIPART_FILE_PREFIX],
+    ids=["empty", "no boundary", "truncated"],
 )
 def test_malformed_multipart_is_an_invalid_request(client, surveyor, survey, content):
     response = client.post(

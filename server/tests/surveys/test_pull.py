@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from app.surveys.models import ChangeCounterRecord, SurveyRecord, SurveyStatus
 from tests.support.factories import (
     accept_invite,
@@ -139,9 +141,11 @@ def test_cursor_survives_a_restore_that_rewinds_the_counter(
     assert list_ids(pull(client, surveyor, cursor=cursor)) == [survey["id"]]
 
 
-def test_page_is_compressed(client, surveyor, form):
+@pytest.mark.parametrize(("accepted", "expected_encoding"), [("gzip", "gzip"), ("identity", None)])
+def test_page_uses_the_accepted_encoding(client, surveyor, form, accepted, expected_encoding):
     create_survey(client, surveyor, form, answers={"notes": "ash " * 500})
 
-    response = client.get("/surveys", headers=surveyor.headers)
+    response = client.get("/surveys", headers=surveyor.headers | {"Accept-Encoding": accepted})
 
-    assert response.headers["Content-Encoding"] == "gzip"
+    assert response.headers.get("Content-Encoding") == expected_encoding
+    assert len(response.json()["items"]) == 1
