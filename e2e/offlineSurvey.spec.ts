@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { inviteCodes } from '../dev/accounts.json';
+import { PDF_BYTES } from '../test/fixtures/images';
 import { addLibraryPhotos, addPdfFile } from './pages/photoField';
 import { WizardPage } from './pages/wizardPage';
 import { expect, test } from './support/fixtures';
-import { PDF_BYTES } from '../test/fixtures/images';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 

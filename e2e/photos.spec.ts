@@ -1,4 +1,11 @@
 import { inviteCodes } from '../dev/accounts.json';
+import { readExif } from '../test/fixtures/exifReader';
+import {
+  createJpeg,
+  describePixels,
+  ORIENTATIONS,
+  UPRIGHT_QUADRANTS,
+} from '../test/fixtures/images';
 import {
   addLibraryPhotos,
   addPhotoFiles,
@@ -10,13 +17,6 @@ import {
 import { submitAndDownloadPhotos } from './pages/photoUpload';
 import { WizardPage } from './pages/wizardPage';
 import { expect, test } from './support/fixtures';
-import { readExif } from '../test/fixtures/exifReader';
-import {
-  createJpeg,
-  describePixels,
-  ORIENTATIONS,
-  UPRIGHT_QUADRANTS,
-} from '../test/fixtures/images';
 
 const FIELD = 'Main building';
 

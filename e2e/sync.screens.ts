@@ -1,9 +1,9 @@
+import { buildField, buildPhotoField, buildStep } from '../test/factories/forms';
+import type { RealServer } from '../test/support/realServer';
 import type { AppPage } from './pages/appPage';
 import { addLibraryPhotos, addPdfFile } from './pages/photoField';
 import { WizardPage } from './pages/wizardPage';
 import { test } from './support/screenFixtures';
-import { buildField, buildPhotoField, buildStep } from '../test/factories/forms';
-import type { RealServer } from '../test/support/realServer';
 
 const FORM_NAME = 'Photo record';
 const LONG_LABEL =

@@ -1,8 +1,8 @@
+import { buildField, buildStep } from '../test/factories/forms';
 import { FormBuilderPage } from './pages/formBuilderPage';
 import { addLibraryPhotos, addPdfFile } from './pages/photoField';
 import { WizardPage } from './pages/wizardPage';
 import { test } from './support/screenFixtures';
-import { buildField, buildStep } from '../test/factories/forms';
 
 const LONG_SITE_LABEL =
   'Lot 214, “Wirrimbirra”, 1180 Old Upper Wattle Creek Road, the shearers’ quarters';

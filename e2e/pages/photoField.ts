@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { expect, type FileChooser, type Locator } from '@playwright/test';
 import piexif from 'piexifjs';
 
-import type { AppPage } from './appPage';
 import { insertExif, PDF_BYTES } from '../../test/fixtures/images';
+import type { AppPage } from './appPage';
 
 // The browser build of the image library resizes in JavaScript.
 const PROCESSING_TIMEOUT_MS = 180_000;

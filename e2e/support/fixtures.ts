@@ -12,6 +12,7 @@ interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, { server: RealServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provideFixture) => {
       const server = await startRealServer({ isSeeded: true });
       await provideFixture(server);

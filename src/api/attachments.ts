@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { AttachmentVariant } from '../core/attachments/attachment';
+import type { LocalAttachment } from '../core/surveys/survey';
 import type { ApiClient, DownloadOptions, UploadOptions } from './client';
 import { assertResponseShape } from './responses';
 import type { AttachmentReceipt } from './types';
-import type { AttachmentVariant } from '../core/attachments/attachment';
-import type { LocalAttachment } from '../core/surveys/survey';
 
 const receiptSchema = z.object({
   remoteUrl: z.string(),

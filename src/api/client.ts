@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { AppError, getErrorCode } from '../core/errors';
+import { getErrorCode } from '../core/errors';
 import type { DeviceAdapters } from '../platform/adapters';
 import { runWithInactivityTimeout } from './inactivityTimeout';
 import { createStatusError, isSuccessStatus, parseResponse } from './responses';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { IconButton, TextField, type TextFieldProps } from './ui';
 import { toggleSign } from '../core/surveys/numberInput';
+import { IconButton, TextField, type TextFieldProps } from './ui';
 
 const MAX_NUMBER_TEXT_LENGTH = 32;
 

@@ -5,11 +5,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { Attachment } from '../api/types';
+import { type AttachmentVariant, getLocalPath } from '../core/attachments/attachment';
 import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
 import { useErrorToast } from './useToast';
-import type { Attachment } from '../api/types';
-import { type AttachmentVariant, getLocalPath } from '../core/attachments/attachment';
 
 /** Finds or downloads an image. A failed download is repeated when the phone reconnects. */
 export function usePhotoUri(photo: Attachment, variant: AttachmentVariant): UseQueryResult<string> {

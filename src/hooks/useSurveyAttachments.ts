@@ -1,8 +1,8 @@
 import { skipToken } from '@tanstack/react-query';
 
+import type { SurveyAttachments } from '../services/attachments/attachmentServices';
 import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
-import type { SurveyAttachments } from '../services/attachments/attachmentServices';
 
 const NO_ATTACHMENTS: SurveyAttachments = {
   attachments: [],

@@ -1,6 +1,6 @@
-import type { CameraPermission } from './qrScanner';
 import type { ImageSize } from '../core/photos/imageSize';
 import type { ExifTags } from '../core/photos/photoMetadata';
+import type { CameraPermission } from './qrScanner';
 
 export interface PickedPhoto {
   /** An unmodified copy in the cache directory, which the caller may move or delete. */

@@ -1,9 +1,9 @@
 import { ApiClient } from '../api/client';
 import type { DeviceAdapters } from '../platform/adapters';
 import { createConnectivityStore } from '../stores/connectivityStore';
+import { AccountService } from './account/accountService';
 import { LocationService } from './locationService';
 import type { DeviceContext } from './serviceContext';
-import { AccountService } from './account/accountService';
 
 /** The services that exist whether or not a user is signed in. */
 export interface AppServices extends DeviceContext {

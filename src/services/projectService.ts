@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit/predicate';
 
-import type { ServiceContext } from './serviceContext';
 import { acceptInvite } from '../api/invites';
 import { createProject, fetchProjects, updateProject } from '../api/projects';
 import type { Project, ProjectCreate, ProjectUpdate } from '../api/types';
@@ -13,6 +12,7 @@ import {
 } from '../database/repositories/projects';
 import { deleteOtherAuthorsSurveys } from '../database/repositories/surveys';
 import { createProjectStore } from '../stores/projectStore';
+import type { ServiceContext } from './serviceContext';
 
 const ACTIVE_PROJECT_KEY = 'activeProjectId';
 

@@ -1,4 +1,3 @@
-import { type ContractServer, expectRefusal } from './contractServer';
 import { changePassword, createSession, registerUser, revokeSession } from '../../src/api/accounts';
 import { acceptInvite, checkInvite, revokeInvite } from '../../src/api/invites';
 import { fetchProjects } from '../../src/api/projects';
@@ -8,6 +7,7 @@ import {
   createTestInvite,
   registerTestAccount,
 } from '../support/apiSetup';
+import { type ContractServer, expectRefusal } from './contractServer';
 
 export function defineAccountTests(getServer: () => ContractServer): void {
   let server;

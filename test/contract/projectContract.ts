@@ -1,9 +1,9 @@
-import { type ContractServer, expectRefusal, TestProject } from './contractServer';
 import { fetchForms, fetchFormVersion, updateForm } from '../../src/api/forms';
 import { fetchLayers } from '../../src/api/layers';
 import { removeMember } from '../../src/api/members';
 import { fetchProjects } from '../../src/api/projects';
 import { createProjectWithForm, createTestInvite } from '../support/apiSetup';
+import { type ContractServer, expectRefusal, TestProject } from './contractServer';
 
 export function defineProjectTests(getServer: () => ContractServer): void {
   let project: TestProject;

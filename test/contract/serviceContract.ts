@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 
-import { type ContractServer, TestProject } from './contractServer';
 import { removeMember } from '../../src/api/members';
 import { fetchSurveyHistory } from '../../src/api/submissions';
 import { createTestInvite, signInAccount } from '../support/apiSetup';
@@ -12,6 +11,7 @@ import {
   runSync,
   syncTestSurvey,
 } from '../sync/syncSteps';
+import { type ContractServer, TestProject } from './contractServer';
 
 export function defineServiceTests(getServer: () => ContractServer): void {
   let project: TestProject;

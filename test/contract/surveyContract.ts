@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { type ContractServer, expectRefusal, TestProject } from './contractServer';
 import { fetchChangedSurveys, fetchSurveyHistory } from '../../src/api/submissions';
 import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
+import { type ContractServer, expectRefusal, TestProject } from './contractServer';
 
 export function defineSurveyTests(getServer: () => ContractServer): void {
   let project: TestProject;

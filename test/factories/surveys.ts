@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import { buildAttachment } from './attachments';
 import type { LocalAttachment, LocalSurvey } from '../../src/core/surveys/survey';
 import { listAttachments } from '../../src/database/repositories/attachments';
 import { attachments } from '../../src/database/tables/attachments';
 import type { DraftSite } from '../../src/services/surveys/surveyService';
 import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
 import { getExecutor, type PhoneContext } from '../support/testContext';
+import { buildAttachment } from './attachments';
 
 interface SurveyOptions extends DraftSite {
   photoCount?: number;

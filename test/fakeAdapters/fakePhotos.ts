@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { decode } from 'jpeg-js';
 
-import type { FakeFileSystem } from './fakeFileSystem';
 import { getReducedSize } from '../../src/core/photos/imageSize';
 import type { ExifTags } from '../../src/core/photos/photoMetadata';
 import type {
@@ -12,6 +11,7 @@ import type {
   PickedPhoto,
 } from '../../src/platform/photos';
 import type { CameraPermission } from '../../src/platform/qrScanner';
+import type { FakeFileSystem } from './fakeFileSystem';
 
 export class FakePhotos implements PhotoAdapters {
   cameraPermission: CameraPermission = 'granted';

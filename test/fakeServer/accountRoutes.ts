@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import type { Hono } from 'hono';
 
-import { getBearerToken, requireFound, requireUser, ResponseError } from './access';
-import type { ServerState, StoredUser } from './state';
 import type {
   AuthSession,
   Credentials,
@@ -13,6 +11,8 @@ import type {
   Registration,
   User,
 } from '../../src/api/types';
+import { getBearerToken, requireFound, requireUser, ResponseError } from './access';
+import type { ServerState, StoredUser } from './state';
 
 function listProjects(state: ServerState, user: StoredUser): Project[] {
   return [...user.roles].flatMap(([projectId, role]) =>

@@ -3,10 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit/math';
 import type { Hono } from 'hono';
 
-import { requireAdmin, requireFound, ResponseError } from './access';
-import { getInviteStatus } from './accountRoutes';
-import { addReviewRoutes, findSurveys } from './reviewRoutes';
-import type { ServerState, StoredUser } from './state';
 import type {
   Invite,
   InviteCreate,
@@ -15,6 +11,10 @@ import type {
   ProjectOverview,
   Role,
 } from '../../src/api/types';
+import { requireAdmin, requireFound, ResponseError } from './access';
+import { getInviteStatus } from './accountRoutes';
+import { addReviewRoutes, findSurveys } from './reviewRoutes';
+import type { ServerState, StoredUser } from './state';
 
 const STATES_BY_STATUS = {
   valid: 'active',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { cloneDeep } from 'es-toolkit/object';
 import { Hono } from 'hono';
 
+import type { ErrorCode, Form, Invite, Role } from '../../src/api/types';
 import { requireFound, ResponseError } from './access';
 import { addAccountRoutes } from './accountRoutes';
 import { addAdminRoutes } from './adminRoutes';
@@ -11,7 +12,6 @@ import { addFormRoutes } from './formRoutes';
 import { addLayerRoutes } from './layerRoutes';
 import { ServerState, type StoredUser } from './state';
 import { addSurveyRoutes, rejectSubmission } from './surveyRoutes';
-import type { ErrorCode, Form, Invite, Role } from '../../src/api/types';
 
 const DAY_MS = 86_400_000;
 

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Context, Hono } from 'hono';
 
-import { requireAdmin, requireFound, requireMember, ResponseError } from './access';
-import { addProjectRoutes, requireAnyProjectAdmin } from './projectRoutes';
-import type { ServerState } from './state';
 import type { Form, FormCreate, FormTemplate, FormUpdate } from '../../src/api/types';
 import { type FormBody, getFormContent } from '../../src/core/forms/formContent';
 import { getFormErrors } from '../../src/core/forms/formRules';
 import { buildField, buildStep } from '../factories/forms';
+import { requireAdmin, requireFound, requireMember, ResponseError } from './access';
+import { addProjectRoutes, requireAnyProjectAdmin } from './projectRoutes';
+import type { ServerState } from './state';
 
 const FORM_TEMPLATES: FormTemplate[] = [
   {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Context, Hono } from 'hono';
 
+import type { Project, ProjectCreate, ProjectUpdate } from '../../src/api/types';
 import { requireAdmin, requireFound, requireUser, ResponseError } from './access';
 import type { ServerState, StoredUser } from './state';
-import type { Project, ProjectCreate, ProjectUpdate } from '../../src/api/types';
 
 export function requireAnyProjectAdmin(state: ServerState, context: Context): StoredUser {
   const user = requireUser(state, context);

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import type { Context, Hono } from 'hono';
 
+import type { FieldSummary, Form, FormField, Survey } from '../../src/api/types';
 import { requireAdmin, requireFound, requireMember } from './access';
 import type { ServerState } from './state';
-import type { FieldSummary, Form, FormField, Survey } from '../../src/api/types';
 
 const ESTIMATED_ROW_BYTES = 2048;
 

@@ -1,11 +1,11 @@
 import type { Hono } from 'hono';
 
-import { requireAdmin, requireFound, requireMember, ResponseError } from './access';
-import type { ServerState, StoredSurvey } from './state';
 import type { HistoryEntry, RejectionCreate, SurveySubmission } from '../../src/api/types';
 import { isAnswered } from '../../src/core/surveys/fieldValidation';
 import { validateStep } from '../../src/core/surveys/surveyValidation';
 import { EMPTY_ATTACHMENT_METADATA } from '../factories/attachments';
+import { requireAdmin, requireFound, requireMember, ResponseError } from './access';
+import type { ServerState, StoredSurvey } from './state';
 
 function parseSubmission(state: ServerState, body: SurveySubmission): HistoryEntry {
   const { projectId, formId, ...content } = body;

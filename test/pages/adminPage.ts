@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from './controls';
 import { launchApp } from '../support/launchApp';
 import type { TestContext } from '../support/testContext';
+import { openTab, pressButton } from './controls';
 
 export async function launchAdminHome({ phone }: TestContext): Promise<void> {
   await launchApp(phone);

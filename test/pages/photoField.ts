@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from './controls';
 import type { FakePhone } from '../fakeAdapters/fakePhone';
 import { createJpeg, PDF_BYTES } from '../fixtures/images';
+import { pressButton } from './controls';
 
 function queryPhotoTiles(fieldLabel: string) {
   return screen.queryAllByLabelText(new RegExp(`^Photo \\d+ of ${fieldLabel}`));

@@ -1,7 +1,6 @@
 // Builds projects through the API alone, so that it works on the fake and the real server.
 import { randomUUID } from 'node:crypto';
 
-import { getUserServices, type PhoneContext } from './testContext';
 import { registerUser } from '../../src/api/accounts';
 import { ApiClient } from '../../src/api/client';
 import { createForm } from '../../src/api/forms';
@@ -19,6 +18,7 @@ import type {
 import { createAppServices } from '../../src/services/appServices';
 import { buildForm } from '../factories/forms';
 import type { FakePhone } from '../fakeAdapters/fakePhone';
+import { getUserServices, type PhoneContext } from './testContext';
 
 const DAY_MS = 86_400_000;
 

@@ -1,9 +1,9 @@
-import { createTestContext, restartServices, type TestContext } from './testContext';
 import type { FormField, PhotoSource } from '../../src/api/types';
 import type { FieldReference } from '../../src/core/attachments/attachment';
 import { buildPhotoField, buildStep } from '../factories/forms';
 import { createTestDraft } from '../factories/surveys';
 import { createJpeg } from '../fixtures/images';
+import { createTestContext, restartServices, type TestContext } from './testContext';
 
 /** Drives the attachment services for one field of one draft. */
 export class FieldDriver {

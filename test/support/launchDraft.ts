@@ -1,5 +1,3 @@
-import { launchApp } from './launchApp';
-import { createTestContext, getExecutor } from './testContext';
 import type { FormField } from '../../src/api/types';
 import type { DraftContent } from '../../src/core/surveys/survey';
 import { getSurvey } from '../../src/database/repositories/surveys';
@@ -7,6 +5,8 @@ import { buildStep } from '../factories/forms';
 import { createTestDraft } from '../factories/surveys';
 import { openSurvey } from '../pages/surveyListPage';
 import { findStep } from '../pages/wizardPage';
+import { launchApp } from './launchApp';
+import { createTestContext, getExecutor } from './testContext';
 
 /** Opens a draft whose Site step is complete. By default it shows step 2, which holds `fields`. */
 export async function launchDraft(

@@ -1,8 +1,8 @@
-import { launchApp } from './launchApp';
-import { createTestContext } from './testContext';
 import { buildFeature, buildSquare } from '../factories/layers';
 import { storeLayer } from '../fakeServer/layerRoutes';
 import { openFormList } from '../pages/formBuilderPage';
+import { launchApp } from './launchApp';
+import { createTestContext } from './testContext';
 
 export async function launchFormList() {
   const context = await createTestContext({ role: 'admin' });

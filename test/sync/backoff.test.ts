@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit/math';
 
+import { submitTestSurvey } from '../factories/surveys';
+import { createTestContext } from '../support/testContext';
 import { ATTACHMENT_UPLOAD, countRequests, holdNextRequest, SURVEY_PUT } from './faults';
 import {
   getLocalSurvey,
@@ -8,8 +10,6 @@ import {
   syncTestSurvey,
   waitUntilIdle,
 } from './syncSteps';
-import { submitTestSurvey } from '../factories/surveys';
-import { createTestContext } from '../support/testContext';
 
 function failRequests({ fakeServer }, route, requestCount) {
   range(requestCount).forEach(() => fakeServer.failNextRequest({ status: 503, route }));

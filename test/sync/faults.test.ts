@@ -1,3 +1,5 @@
+import { submitTestSurvey } from '../factories/surveys';
+import { createTestContext, restartServices } from '../support/testContext';
 import {
   answerAsCaptivePortal,
   ATTACHMENT_UPLOAD,
@@ -17,8 +19,6 @@ import {
   syncTestSurvey,
   waitUntilIdle,
 } from './syncSteps';
-import { submitTestSurvey } from '../factories/surveys';
-import { createTestContext, restartServices } from '../support/testContext';
 
 const DAY_MS = 86_400_000;
 

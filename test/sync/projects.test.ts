@@ -1,7 +1,7 @@
-import { getLocalSurvey, listSiteLabels, runSync, syncTestSurvey } from './syncSteps';
 import { buildForm } from '../factories/forms';
 import { createTestDraft, submitTestSurvey } from '../factories/surveys';
 import { createTestContext, restartServices, signInOnNewPhone } from '../support/testContext';
+import { getLocalSurvey, listSiteLabels, runSync, syncTestSurvey } from './syncSteps';
 
 function getActiveProject({ services }) {
   return services.projectService.store.getState().activeProject;

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit/math';
 
+import { PULL_PAGE_SIZE } from '../../src/api/submissions';
+import { createTestContext, signInOnNewPhone } from '../support/testContext';
 import {
   ATTACHMENT_UPLOAD,
   countRequests,
@@ -20,8 +22,6 @@ import {
   runSync,
   syncTestSurvey,
 } from './syncSteps';
-import { PULL_PAGE_SIZE } from '../../src/api/submissions';
-import { createTestContext, signInOnNewPhone } from '../support/testContext';
 
 describe('a pull of two pages', () => {
   const SURVEY_COUNT = PULL_PAGE_SIZE + 1;

@@ -1,7 +1,7 @@
-import { countRequests, dropRequest, holdNextRequest, SURVEY_PULL, SURVEY_PUT } from './faults';
-import { getLocalSurvey, waitUntilIdle } from './syncSteps';
 import { submitTestSurvey } from '../factories/surveys';
 import { createTestContext } from '../support/testContext';
+import { countRequests, dropRequest, holdNextRequest, SURVEY_PULL, SURVEY_PUT } from './faults';
+import { getLocalSurvey, waitUntilIdle } from './syncSteps';
 
 const SYNC_INTERVAL_MS = 5 * 60_000;
 

@@ -1,3 +1,5 @@
+import { attachTestPhoto, createTestDraft, submitTestSurvey } from '../factories/surveys';
+import { createTestContext, signInOnNewPhone } from '../support/testContext';
 import {
   ATTACHMENT_UPLOAD,
   countRequests,
@@ -17,8 +19,6 @@ import {
   syncTestSurvey,
   waitUntilIdle,
 } from './syncSteps';
-import { attachTestPhoto, createTestDraft, submitTestSurvey } from '../factories/surveys';
-import { createTestContext, signInOnNewPhone } from '../support/testContext';
 
 function listWriteMethods({ fakeServer }) {
   return fakeServer.requestLog

@@ -1,10 +1,10 @@
 import { parse } from 'exifr/dist/lite.esm.js';
 
-import { readBlob } from './blobStore';
-import { fileSystem } from './fileSystem';
 import type { ExifTags } from '../../../src/core/photos/photoMetadata';
 import { photos as nativePhotos } from '../../../src/platform/native/photos';
 import type { PhotoAdapters, PickedPhoto } from '../../../src/platform/photos';
+import { readBlob } from './blobStore';
+import { fileSystem } from './fileSystem';
 
 interface ParsedTags extends ExifTags {
   latitude?: number;

@@ -8,10 +8,10 @@ import {
   MAX_NAME_LENGTH,
   MAX_OPTIONS_PER_FIELD,
 } from '../limits';
-import { buildFormField, type FieldContent, isChoiceType } from './formContent';
-import { getOptionKey } from './optionList';
 import { getAttachmentLimits, isAttachmentType } from '../surveys/fieldValidation';
 import { getNumberInputMessage, parseNumberInput } from '../surveys/numberInput';
+import { buildFormField, type FieldContent, isChoiceType } from './formContent';
+import { getOptionKey } from './optionList';
 
 /** The user's message for each property at fault. */
 export type FieldErrors = Partial<Record<keyof FieldContent, string>>;

@@ -1,7 +1,7 @@
 import { difference, union } from 'es-toolkit/array';
 
-import { type FormBody, type FormContent, getFormContent, isSameContent } from './formContent';
 import type { Form } from '../../api/types';
+import { type FormBody, type FormContent, getFormContent, isSameContent } from './formContent';
 
 /** An admin's edits to a form, held on this phone until the server confirms them. */
 export interface FormDraft {

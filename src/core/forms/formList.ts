@@ -1,6 +1,6 @@
+import type { Form } from '../../api/types';
 import { getFormContent } from './formContent';
 import { findSavedForm, type FormDraft, rebaseDraft } from './formDraft';
-import type { Form } from '../../api/types';
 
 export interface FormListEntry {
   id: string;

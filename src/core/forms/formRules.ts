@@ -3,9 +3,9 @@ import { sumBy } from 'es-toolkit/math';
 
 import { formatInteger } from '../formatting/quantities';
 import { MAX_ATTACHMENTS_PER_SURVEY, MAX_FIELDS_PER_FORM, MAX_STEPS_PER_FORM } from '../limits';
+import { getAttachmentLimits, isAttachmentType } from '../surveys/fieldValidation';
 import { getFieldErrors, getNameError } from './fieldRules';
 import { buildFormField, type FormContent, listFields, type StepContent } from './formContent';
-import { getAttachmentLimits, isAttachmentType } from '../surveys/fieldValidation';
 
 const MAX_LAYERS_PER_FORM = 200;
 

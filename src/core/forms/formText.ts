@@ -1,3 +1,6 @@
+import type { FieldType, Form } from '../../api/types';
+import { formatCount } from '../formatting/quantities';
+import { getAttachmentLimits, isAttachmentType } from '../surveys/fieldValidation';
 import {
   buildFormField,
   type FieldContent,
@@ -6,9 +9,6 @@ import {
   type StepContent,
 } from './formContent';
 import type { FormDraft } from './formDraft';
-import type { FieldType, Form } from '../../api/types';
-import { formatCount } from '../formatting/quantities';
-import { getAttachmentLimits, isAttachmentType } from '../surveys/fieldValidation';
 
 export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
   text: 'Text',

@@ -1,7 +1,7 @@
 // The starting points of a new form. Opening one gives its steps and fields new ids.
+import type { Form, FormTemplate } from '../../api/types';
 import { type FormContent, getFormContent } from './formContent';
 import { addNameSuffix, createStep } from './stepEditing';
-import type { Form, FormTemplate } from '../../api/types';
 
 export const BLANK_CONTENT: FormContent = {
   name: '',

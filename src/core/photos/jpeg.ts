@@ -1,7 +1,7 @@
 import piexif from 'piexifjs';
 
-import { type PhotoMetadata, splitCaptureTime } from './photoMetadata';
 import type { Location } from '../../api/types';
+import { type PhotoMetadata, splitCaptureTime } from './photoMetadata';
 
 const MARKERS = { start: 0xffd8, end: 0xffd9, jfif: 0xffe0, exif: 0xffe1, lastApplication: 0xffef };
 const MARKER_BYTES = 2;

@@ -1,4 +1,3 @@
-import { getSiteDistanceM } from './photoWarnings';
 import type { Attachment, LocationSource, PhotoSource } from '../../api/types';
 import { isAwaitingUpload, isLocalAttachment } from '../attachments/attachment';
 import { formatDateTime } from '../formatting/dates';
@@ -6,6 +5,7 @@ import { formatAccuracy, formatCoordinates } from '../formatting/locations';
 import { formatBytes, formatDistance } from '../formatting/quantities';
 import type { Coordinates } from '../geometry/coordinates';
 import type { UploadState } from '../surveys/survey';
+import { getSiteDistanceM } from './photoWarnings';
 
 const SOURCE_LABELS: Record<PhotoSource, string> = {
   camera: 'Taken with the camera',

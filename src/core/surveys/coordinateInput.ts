@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
-import { normalizeMinusSigns } from './numberInput';
 import { type BoundingBox, type Coordinates, getDistanceM } from '../geometry/coordinates';
+import { normalizeMinusSigns } from './numberInput';
 
 /** A correction is suggested only if it lands this close to the project's extent. */
 const MAX_CORRECTION_DISTANCE_M = 100_000;

@@ -3,10 +3,10 @@ import { and, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import { normalizeSearchText } from '../../core/formatting/text';
 import type { LocalAttachment, LocalSurvey, LocalSurveyStatus } from '../../core/surveys/survey';
 import type { Executor } from '../database';
-import { listCoverPhotos } from './attachments';
-import { listFormVersionNames } from './forms';
 import { formVersions } from '../tables/forms';
 import { surveys } from '../tables/surveys';
+import { listCoverPhotos } from './attachments';
+import { listFormVersionNames } from './forms';
 
 const summaryColumns = {
   id: surveys.id,

@@ -1,8 +1,8 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { projects } from './projects';
 import type { Form, FormStep } from '../../api/types';
 import type { FormBody, FormContent } from '../../core/forms/formContent';
+import { projects } from './projects';
 
 export const forms = sqliteTable('forms', {
   id: text().primaryKey(),

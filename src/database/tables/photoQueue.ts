@@ -1,9 +1,9 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { surveys } from './surveys';
 import type { Location, PhotoSource } from '../../api/types';
 import type { AppErrorCode } from '../../core/errors';
 import type { PhotoLocation } from '../../core/photos/photoMetadata';
+import { surveys } from './surveys';
 
 const captureColumns = {
   id: text().primaryKey(),

@@ -1,10 +1,10 @@
 import { foreignKey, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { formVersions } from './forms';
-import { projects } from './projects';
 import type { Rejection } from '../../api/types';
 import type { AppErrorCode } from '../../core/errors';
 import type { Answers, LocalSurveyStatus, SyncState } from '../../core/surveys/survey';
+import { formVersions } from './forms';
+import { projects } from './projects';
 
 /** Timestamps are in the format of `Date.toISOString`, so that they sort as text. */
 export const surveys = sqliteTable(

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { EmptySyncQueue } from './components/EmptySyncQueue';
-import { SyncNowButton } from './components/SyncNowButton';
-import { SyncQueueList } from './components/SyncQueueList';
-import { useSyncOverview } from './hooks/useSyncOverview';
 import { Screen, ScreenBody, TabHeader } from '../../components/layout';
 import { QueryContent } from '../../components/ui';
 import { formatDayAndTime } from '../../core/formatting/dates';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { EmptySyncQueue } from './components/EmptySyncQueue';
+import { SyncNowButton } from './components/SyncNowButton';
+import { SyncQueueList } from './components/SyncQueueList';
+import { useSyncOverview } from './hooks/useSyncOverview';
 
 export function SyncStatusScreen(): ReactElement {
   const now = useCurrentTime();

@@ -1,15 +1,15 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Wizard } from './components/Wizard';
-import { useAutomaticLocation } from './hooks/useAutomaticLocation';
-import { useDraftValue } from './hooks/useDraftValue';
 import type { FormStep } from '../../api/types';
 import { StackHeader } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { EMPTY_DRAFT_CONTENT, getReviewStepIndex } from '../../core/surveys/survey';
 import { useToast } from '../../hooks/useToast';
 import { DraftEditor } from '../../services/surveys/draftEditor';
+import { Wizard } from './components/Wizard';
+import { useAutomaticLocation } from './hooks/useAutomaticLocation';
+import { useDraftValue } from './hooks/useDraftValue';
 
 /** The wizard over a form that an admin is editing. It saves nothing. */
 export function FormPreviewScreen({

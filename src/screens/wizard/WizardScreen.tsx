@@ -1,14 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { DraftWizard } from './components/DraftWizard';
-import { LockedSurvey } from './components/LockedSurvey';
-import { SubmissionReceipt } from './components/SubmissionReceipt';
 import { Screen, ScreenBody, StackHeader } from '../../components/layout';
 import { ErrorState, SkeletonList } from '../../components/ui';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useUserServices } from '../../hooks/useServices';
 import { useSurveyAttachments } from '../../hooks/useSurveyAttachments';
+import { DraftWizard } from './components/DraftWizard';
+import { LockedSurvey } from './components/LockedSurvey';
+import { SubmissionReceipt } from './components/SubmissionReceipt';
 
 export function WizardScreen({ route }: StaticScreenProps<{ surveyId: string }>): ReactElement {
   const { surveyId } = route.params;

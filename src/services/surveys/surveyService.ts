@@ -1,10 +1,9 @@
 import { pick } from 'es-toolkit/object';
 
-import { DraftEditor } from './draftEditor';
 import type { Form } from '../../api/types';
 import { AppError, logError } from '../../core/errors';
-import { canRetryPhoto, isFailedPhoto } from '../../core/photos/capture';
 import { MAX_NAME_LENGTH } from '../../core/limits';
+import { canRetryPhoto, isFailedPhoto } from '../../core/photos/capture';
 import {
   canReopenSurvey,
   type DraftContent,
@@ -37,6 +36,7 @@ import {
 import type { AttachmentServices } from '../attachments/attachmentServices';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
 import { queueSubmission } from '../sync/outboxTransitions';
+import { DraftEditor } from './draftEditor';
 
 export type DraftSite = Partial<Pick<DraftContent, 'siteLabel' | 'location'>>;
 

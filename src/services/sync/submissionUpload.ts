@@ -1,4 +1,3 @@
-import { mapWithConcurrency, MAX_PARALLEL_REQUESTS } from './concurrency';
 import { uploadAttachment } from '../../api/attachments';
 import { putSurvey } from '../../api/submissions';
 import type { AttachmentReceipt } from '../../api/types';
@@ -17,6 +16,7 @@ import {
   type SyncStore,
 } from '../../stores/syncStore';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
+import { mapWithConcurrency, MAX_PARALLEL_REQUESTS } from './concurrency';
 import {
   recordFailure,
   recordReceivedAnswers,

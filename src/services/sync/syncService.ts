@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { mapWithConcurrency } from './concurrency';
 import { AppError, getErrorCode } from '../../core/errors';
 import {
   listPendingItems,
@@ -16,6 +15,7 @@ import type { FormService } from '../forms/formService';
 import type { LayerService } from '../layers/layerService';
 import type { ProjectService } from '../projectService';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
+import { mapWithConcurrency } from './concurrency';
 import { OutboxProcessor } from './outboxProcessor';
 import { queueSubmission } from './outboxTransitions';
 import { checkForServerRestore } from './restoreCheck';

@@ -4,8 +4,8 @@ import { hash } from 'node:crypto';
 import { intersection } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import type { ModelSurvey, Simulation } from './simulation';
 import { getSqlConnection } from '../../support/testContext';
+import type { ModelSurvey, Simulation } from './simulation';
 
 const SELECT_SURVEY = `
   SELECT status, sync_state AS syncState, submission_id AS submissionId, answers,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { OptionSheet } from './OptionSheet';
 import type { Form } from '../../../api/types';
 import { Screen, ScreenBody, StackHeader } from '../../../components/layout';
 import { PickerField, QueryContent, StateMessage } from '../../../components/ui';
 import { useServerForms } from '../hooks/useProjectResources';
+import { OptionSheet } from './OptionSheet';
 
 export interface FormSelection {
   form: Form;

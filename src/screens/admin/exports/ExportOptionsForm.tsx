@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { EstimateNotice } from './EstimateNotice';
-import { type ExportPeriod, ExportPeriodField } from './ExportPeriodField';
 import { fetchExportEstimate } from '../../../api/exports';
 import type { ExportFormat } from '../../../api/types';
 import { ActionBar, FormBody } from '../../../components/layout';
@@ -12,6 +10,8 @@ import type { ExportRequest } from '../../../services/exports/exportService';
 import type { FormSelection } from '../components/FormSelectionScreen';
 import { useAdminQuery } from '../hooks/useAdminQuery';
 import { useToday } from '../hooks/useToday';
+import { EstimateNotice } from './EstimateNotice';
+import { type ExportPeriod, ExportPeriodField } from './ExportPeriodField';
 
 const FORMAT_OPTIONS: { format: ExportFormat; label: string; detail: string }[] = [
   { format: 'csv', label: 'Spreadsheet (CSV)', detail: 'One row per survey. Opens in Excel.' },

@@ -3,13 +3,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { type ReactElement, useState } from 'react';
 
+import { formatIsoDate } from '../../../core/formatting/dates';
+import { type FormSelection, FormSelectionScreen } from '../components/FormSelectionScreen';
+import { useToday } from '../hooks/useToday';
 import { type ExportOptions, ExportOptionsForm } from './ExportOptionsForm';
 import { ExportProgress } from './ExportProgress';
 import { ExportResult } from './ExportResult';
 import { useExportDownload } from './useExportDownload';
-import { formatIsoDate } from '../../../core/formatting/dates';
-import { type FormSelection, FormSelectionScreen } from '../components/FormSelectionScreen';
-import { useToday } from '../hooks/useToday';
 
 function getDefaultOptions(today: string): ExportOptions {
   const pastWeek = { firstDay: formatIsoDate(subDays(parseISO(today), 6)), lastDay: today };

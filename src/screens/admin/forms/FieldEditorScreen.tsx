@@ -3,12 +3,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { FieldTypeSheet } from './components/FieldTypeSheet';
-import { LimitFields } from './components/LimitFields';
-import { OptionsEditor } from './components/OptionsEditor';
-import { SwitchRow } from './components/SwitchRow';
-import { FIELD_TYPE_APPEARANCES } from './fieldTypes';
-import { useFormDraft } from './hooks/useFormDraft';
 import type { FieldType } from '../../../api/types';
 import { ActionBar, FormBody, Screen, StackHeader } from '../../../components/layout';
 import { Button, ListCard, PickerField, TextField } from '../../../components/ui';
@@ -24,6 +18,12 @@ import { createField, upsertField } from '../../../core/forms/stepEditing';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
 import { useToast } from '../../../hooks/useToast';
 import { playErrorHaptic } from '../../../platform/haptics';
+import { FieldTypeSheet } from './components/FieldTypeSheet';
+import { LimitFields } from './components/LimitFields';
+import { OptionsEditor } from './components/OptionsEditor';
+import { SwitchRow } from './components/SwitchRow';
+import { FIELD_TYPE_APPEARANCES } from './fieldTypes';
+import { useFormDraft } from './hooks/useFormDraft';
 
 /** If the draft has no `fieldId`, the first edit adds a field of `type` to the step `stepId`. */
 type FieldEditorScreenProps = StaticScreenProps<{

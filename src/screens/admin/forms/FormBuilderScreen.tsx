@@ -4,14 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ConflictResolution } from './components/ConflictResolution';
-import { LayerLinks } from './components/LayerLinks';
-import { LeaveBuilderSheet } from './components/LeaveBuilderSheet';
-import { PublicationCard } from './components/PublicationCard';
-import { StepList } from './components/StepList';
-import { useConflictingForm } from './hooks/useConflictingForm';
-import { useFormDraft } from './hooks/useFormDraft';
-import { useFormValidation } from './hooks/useFormValidation';
 import { ActionBar, Screen, ScreenBody, StackHeader } from '../../../components/layout';
 import { Button, Notice, TextField } from '../../../components/ui';
 import { getErrorMessage } from '../../../core/errorMessages';
@@ -24,6 +16,14 @@ import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useErrorToast, useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../platform/haptics';
 import { spacing } from '../../../theme';
+import { ConflictResolution } from './components/ConflictResolution';
+import { LayerLinks } from './components/LayerLinks';
+import { LeaveBuilderSheet } from './components/LeaveBuilderSheet';
+import { PublicationCard } from './components/PublicationCard';
+import { StepList } from './components/StepList';
+import { useConflictingForm } from './hooks/useConflictingForm';
+import { useFormDraft } from './hooks/useFormDraft';
+import { useFormValidation } from './hooks/useFormValidation';
 
 function isConflictError(error: unknown): boolean {
   return getErrorCode(error) === 'form_version_conflict';

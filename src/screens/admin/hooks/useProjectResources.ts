@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { LIVE_REFETCH_INTERVAL_MS, useAdminQuery } from './useAdminQuery';
 import { fetchForms } from '../../../api/forms';
 import { fetchInvites } from '../../../api/invites';
 import { fetchMembers } from '../../../api/members';
 import type { Form, Invite, Member } from '../../../api/types';
+import { LIVE_REFETCH_INTERVAL_MS, useAdminQuery } from './useAdminQuery';
 
 export function useMembers(): UseQueryResult<Member[]> {
   return useAdminQuery({ queryKey: ['members'], fetchData: fetchMembers });

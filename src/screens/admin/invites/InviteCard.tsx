@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { INVITE_STATE_APPEARANCE } from './inviteAppearance';
 import type { Invite } from '../../../api/types';
 import { IconTile } from '../../../components/ui';
 import { formatDate } from '../../../core/formatting/dates';
@@ -9,6 +8,7 @@ import { formatInteger } from '../../../core/formatting/quantities';
 import { ROLE_LABELS } from '../../../core/formatting/text';
 import { formatInviteCode } from '../../../core/inviteCode';
 import { RecordCard } from '../components/RecordCard';
+import { INVITE_STATE_APPEARANCE } from './inviteAppearance';
 
 function describeDate({ state, expiresAt, createdAt }: Invite): string {
   switch (state) {

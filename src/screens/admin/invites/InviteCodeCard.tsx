@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { INVITE_STATE_APPEARANCE } from './inviteAppearance';
 import type { Invite, InviteState } from '../../../api/types';
 import { AppText, Button, Card, StatusChip } from '../../../components/ui';
 import { StateIllustration } from '../../../components/ui/StateIllustration';
 import { createInviteQrPayload, formatInviteCode } from '../../../core/inviteCode';
 import { useErrorToast, useToast } from '../../../hooks/useToast';
 import { radius, spacing } from '../../../theme';
+import { INVITE_STATE_APPEARANCE } from './inviteAppearance';
 
 // Scanners need dark modules inside a light margin four modules wide, in either colour scheme.
 const QR_APPEARANCE = { size: 248, quietZone: 40, color: '#141d26', backgroundColor: '#ffffff' };

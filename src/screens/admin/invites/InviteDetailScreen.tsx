@@ -1,8 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { InviteActionBar } from './InviteActionBar';
-import { InviteCodeCard } from './InviteCodeCard';
 import type { Invite } from '../../../api/types';
 import { ActionBar, Screen, ScreenBody, StackHeader } from '../../../components/layout';
 import { Button, DetailRow, ListCard } from '../../../components/ui';
@@ -12,6 +10,8 @@ import { ROLE_LABELS } from '../../../core/formatting/text';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useInvites } from '../hooks/useProjectResources';
+import { InviteActionBar } from './InviteActionBar';
+import { InviteCodeCard } from './InviteCodeCard';
 
 type InviteDetailScreenProps = StaticScreenProps<{ invite: Invite }>;
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
-import { InviteCard } from './InviteCard';
 import { ActionBar, Screen, ScreenList, StackHeader } from '../../../components/layout';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { Button, QueryContent, StateMessage } from '../../../components/ui';
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useInvites } from '../hooks/useProjectResources';
+import { InviteCard } from './InviteCard';
 
 export function InviteListScreen(): ReactElement {
   const navigation = useNavigation();

@@ -4,9 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { ExtentFields, type ExtentSource } from './components/ExtentFields';
-import { ExtentFraming } from './components/ExtentFraming';
-import { LayerExtentSheet } from './components/LayerExtentSheet';
 import type { ProjectCreate } from '../../../api/types';
 import { ActionBar, FormBody, Screen, StackHeader } from '../../../components/layout';
 import { Button, ConfirmDialog, ControlledTextField } from '../../../components/ui';
@@ -17,6 +14,9 @@ import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useUserServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { ExtentFields, type ExtentSource } from './components/ExtentFields';
+import { ExtentFraming } from './components/ExtentFraming';
+import { LayerExtentSheet } from './components/LayerExtentSheet';
 
 /** Without `projectId`, the screen creates a project. */
 type ProjectEditorScreenProps = StaticScreenProps<{ projectId?: string }>;

@@ -1,10 +1,10 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ReceivedSurveyList } from './ReceivedSurveyList';
 import type { ReviewQuery } from '../../../api/review';
 import { Screen, StackHeader } from '../../../components/layout';
 import { StateMessage } from '../../../components/ui';
+import { ReceivedSurveyList } from './ReceivedSurveyList';
 
 type MatchingSurveysScreenProps = StaticScreenProps<{
   title: string;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type SurveySearch, useSurveySearch } from './useSurveySearch';
 import type { ReviewQuery } from '../../../api/review';
 import type { Survey } from '../../../api/types';
 import { ScreenList } from '../../../components/layout';
@@ -16,6 +15,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme';
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useServerForms } from '../hooks/useProjectResources';
+import { type SurveySearch, useSurveySearch } from './useSurveySearch';
 
 function ResultCount({ search }: { search: SurveySearch }): ReactElement {
   const total = search.data?.pages[0]?.total ?? 0;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FilterChip } from './FilterChip';
 import type { SurveyStatus } from '../../../api/types';
 import { SURVEY_STATUS_APPEARANCE } from '../../../components/surveyStatus';
 import { spacing } from '../../../theme';
 import type { SheetOption } from '../components/OptionSheet';
 import { useMembers, useServerForms } from '../hooks/useProjectResources';
+import { FilterChip } from './FilterChip';
 
 const { synced, submitted, rejected } = SURVEY_STATUS_APPEARANCE;
 

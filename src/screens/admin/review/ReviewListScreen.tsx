@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { ReceivedSurveyList } from './ReceivedSurveyList';
-import { ReviewFilterBar, type ReviewFilters } from './ReviewFilterBar';
 import { Screen, StackHeader } from '../../../components/layout';
 import { SearchField, StateMessage } from '../../../components/ui';
+import { ReceivedSurveyList } from './ReceivedSurveyList';
+import { ReviewFilterBar, type ReviewFilters } from './ReviewFilterBar';
 
 const SEARCH_DEBOUNCE_MS = 300;
 const NO_FILTERS: ReviewFilters = { formId: null, status: null, authorId: null };

@@ -1,10 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { HistoryCard } from './HistoryCard';
-import { RejectButton } from './RejectButton';
-import { SubmissionCard } from './SubmissionCard';
-import { SurveyStatusNotice } from './SurveyStatusNotice';
 import type { ApiClient } from '../../../api/client';
 import { fetchFormVersion } from '../../../api/forms';
 import { fetchSurvey, fetchSurveyHistory } from '../../../api/review';
@@ -16,6 +12,10 @@ import { ShareReportButton } from '../../../components/review/ShareReportButton'
 import { QueryContent, SectionTitle } from '../../../components/ui';
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useAdminQuery } from '../hooks/useAdminQuery';
+import { HistoryCard } from './HistoryCard';
+import { RejectButton } from './RejectButton';
+import { SubmissionCard } from './SubmissionCard';
+import { SurveyStatusNotice } from './SurveyStatusNotice';
 
 interface SurveyDetails {
   survey: Survey;

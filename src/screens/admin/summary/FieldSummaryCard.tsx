@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OptionBar } from './OptionBar';
 import type { FieldSummary } from '../../../api/types';
 import { AppText, Card } from '../../../components/ui';
 import { formatInteger } from '../../../core/formatting/quantities';
+import { OptionBar } from './OptionBar';
 
 interface FieldSummaryCardProps {
   field: FieldSummary;

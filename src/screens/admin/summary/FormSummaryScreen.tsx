@@ -1,7 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { FieldSummaryCard } from './FieldSummaryCard';
 import { fetchFormSummary } from '../../../api/exports';
 import type { FieldSummary, FormSummary } from '../../../api/types';
 import { ScreenBody } from '../../../components/layout';
@@ -21,6 +20,7 @@ import { type FormSelection, FormSelectionScreen } from '../components/FormSelec
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useAdminQuery } from '../hooks/useAdminQuery';
 import { useToday } from '../hooks/useToday';
+import { FieldSummaryCard } from './FieldSummaryCard';
 
 const PERIOD_OPTIONS = [
   { value: 'today', label: 'Today' },

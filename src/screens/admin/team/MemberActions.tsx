@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { RemoveMemberDialog } from './RemoveMemberDialog';
-import { RoleChangeDialog } from './RoleChangeDialog';
 import type { Member } from '../../../api/types';
 import { DividedList, IconTile, ListRow, Notice, Sheet } from '../../../components/ui';
 import { formatDate } from '../../../core/formatting/dates';
 import { formatCount } from '../../../core/formatting/quantities';
 import { useUserServices } from '../../../hooks/useServices';
+import { RemoveMemberDialog } from './RemoveMemberDialog';
+import { RoleChangeDialog } from './RoleChangeDialog';
 
 interface MemberActionsProps {
   member: Member;

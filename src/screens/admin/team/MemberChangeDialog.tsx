@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { MemberChangeText } from './memberChangeText';
 import type { Member } from '../../../api/types';
 import { ConfirmDialog, ErrorNotice } from '../../../components/ui';
 import { logError } from '../../../core/errors';
 import { useUserServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { useAdminInvalidation } from '../hooks/useAdminQuery';
+import type { MemberChangeText } from './memberChangeText';
 
 export interface MemberDialogProps {
   member: Member;

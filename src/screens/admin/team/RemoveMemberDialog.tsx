@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { MemberChangeDialog, type MemberDialogProps } from './MemberChangeDialog';
-import { describeRemoval } from './memberChangeText';
 import { removeMember } from '../../../api/members';
 import { ListRow, Toggle } from '../../../components/ui';
 import { formatCount } from '../../../core/formatting/quantities';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { useUserServices } from '../../../hooks/useServices';
 import { useInvites } from '../hooks/useProjectResources';
+import { MemberChangeDialog, type MemberDialogProps } from './MemberChangeDialog';
+import { describeRemoval } from './memberChangeText';
 
 export function RemoveMemberDialog({ member, isSelf, onClose }: MemberDialogProps): ReactElement {
   const { api } = useUserServices();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { MemberChangeDialog, type MemberDialogProps } from './MemberChangeDialog';
-import { describeRoleChange } from './memberChangeText';
 import { updateMember } from '../../../api/members';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { useUserServices } from '../../../hooks/useServices';
+import { MemberChangeDialog, type MemberDialogProps } from './MemberChangeDialog';
+import { describeRoleChange } from './memberChangeText';
 
 export function RoleChangeDialog({ member, isSelf, onClose }: MemberDialogProps): ReactElement {
   const { api } = useUserServices();

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array';
 import { type ReactElement, useState } from 'react';
 
-import { MemberActions } from './MemberActions';
-import { MemberCard } from './MemberCard';
 import type { Member } from '../../../api/types';
 import { ActionBar, Screen, ScreenList, StackHeader } from '../../../components/layout';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { Button, QueryContent } from '../../../components/ui';
 import { StaleDataNotice } from '../components/StaleDataNotice';
 import { useMembers } from '../hooks/useProjectResources';
+import { MemberActions } from './MemberActions';
+import { MemberCard } from './MemberCard';
 
 export function TeamScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { playErrorHaptic } from '../../../platform/haptics';
 import { useAppServices } from '../../../hooks/useServices';
+import { playErrorHaptic } from '../../../platform/haptics';
 import { type VerifiedInvite, verifyInvite } from '../../../services/account/inviteVerification';
 
 /** Checks a code online, and opens the screen that redeems it when it is valid. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { FormField, Location } from '../../../api/types';
+import { useToast } from '../../../hooks/useToast';
 import { AttachmentFieldCard } from './AttachmentFieldCard';
 import { FileField } from './FileField';
 import { PhotoField } from './PhotoField';
 import { FILE_TILES, PHOTO_TILES, SourceTiles } from './SourceTiles';
-import type { FormField, Location } from '../../../api/types';
-import { useToast } from '../../../hooks/useToast';
 
 interface AttachmentFieldProps {
   /** Null in a form preview, which saves nothing. */

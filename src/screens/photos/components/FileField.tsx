@@ -2,8 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentFieldCard } from './AttachmentFieldCard';
-import { FILE_TILES, SourceTiles } from './SourceTiles';
 import type { FormField } from '../../../api/types';
 import { FileRow } from '../../../components/attachments/FileRow';
 import { DividedList, ErrorNotice, Notice } from '../../../components/ui';
@@ -12,6 +10,8 @@ import { useUserServices } from '../../../hooks/useServices';
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import { spacing } from '../../../theme';
 import { useAttachmentRemoval } from '../hooks/useAttachmentRemoval';
+import { AttachmentFieldCard } from './AttachmentFieldCard';
+import { FILE_TILES, SourceTiles } from './SourceTiles';
 
 interface FileFieldProps {
   surveyId: string;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { AttachmentFieldCard } from './AttachmentFieldCard';
-import { CaptureErrorNotice } from './CaptureErrorNotice';
-import { FailedPhotoNotice } from './FailedPhotoNotice';
-import { PHOTO_TILES, SourceTiles } from './SourceTiles';
 import type { FormField, Location } from '../../../api/types';
 import { PhotoGrid } from '../../../components/attachments/PhotoGrid';
 import { findCoverPhoto } from '../../../core/attachments/attachment';
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import { usePhotoCapture } from '../hooks/usePhotoCapture';
+import { AttachmentFieldCard } from './AttachmentFieldCard';
+import { CaptureErrorNotice } from './CaptureErrorNotice';
+import { FailedPhotoNotice } from './FailedPhotoNotice';
+import { PHOTO_TILES, SourceTiles } from './SourceTiles';
 
 interface PhotoFieldProps {
   surveyId: string;

@@ -2,11 +2,11 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { PhotoLoadStatus } from './PhotoLoadStatus';
-import { PhotoPage } from './PhotoPage';
 import type { Attachment } from '../../../api/types';
 import type { ImageSize } from '../../../core/photos/imageSize';
 import { spacing } from '../../../theme';
+import { PhotoLoadStatus } from './PhotoLoadStatus';
+import { PhotoPage } from './PhotoPage';
 
 /** The current photo and its two neighbours are the only ones decoded at full size. */
 const MOUNTED_PAGE_COUNT = 3;

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CaptionEditor } from './CaptionEditor';
-import { PhotoDetails } from './PhotoDetails';
 import type { Attachment, Location } from '../../../api/types';
 import { AppText } from '../../../components/ui';
 import type { LocalAttachment } from '../../../core/surveys/survey';
 import { contentColumn, createStyles, radius, spacing } from '../../../theme';
+import { CaptionEditor } from './CaptionEditor';
+import { PhotoDetails } from './PhotoDetails';
 
 interface PhotoPanelProps {
   photo: Attachment;

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { StorageBreakdown } from './StorageBreakdown';
 import { AppText, Button, Card, ConfirmDialog, QueryContent } from '../../../components/ui';
 import { formatBytes } from '../../../core/formatting/quantities';
 import { useFreeUpSpace, useStorageUsage } from '../hooks/useStorage';
+import { StorageBreakdown } from './StorageBreakdown';
 
 export function StorageCard(): ReactElement {
   const usageQuery = useStorageUsage();

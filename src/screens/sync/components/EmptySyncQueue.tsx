@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ScreenBody, useSyncRefreshControl } from '../../../components/layout';
+import { spacing } from '../../../theme';
 import { DraftNotice } from './DraftNotice';
 import { SyncNowButton } from './SyncNowButton';
 import { SyncSummaryPanel } from './SyncSummaryPanel';
-import { ScreenBody, useSyncRefreshControl } from '../../../components/layout';
-import { spacing } from '../../../theme';
 
 interface EmptySyncQueueProps {
   draftCount: number;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { IconCaption } from './IconCaption';
 import type { QueuedSurvey } from '../../../database/repositories/outbox';
 import { useActiveProject } from '../../../hooks/useActiveProject';
+import { IconCaption } from './IconCaption';
 
 interface OtherProjectLabelProps {
   survey: QueuedSurvey;

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { DraftNotice } from './DraftNotice';
-import { FailedSurveyCard } from './FailedSurveyCard';
-import { PendingSurveyCard } from './PendingSurveyCard';
-import { SyncSummaryPanel } from './SyncSummaryPanel';
 import { ScreenList, useSyncRefreshControl } from '../../../components/layout';
 import { Button, SectionTitle } from '../../../components/ui';
 import type { QueuedSurvey } from '../../../database/repositories/outbox';
 import { useUserServices } from '../../../hooks/useServices';
 import { useErrorToast } from '../../../hooks/useToast';
 import type { SyncOverview } from '../hooks/useSyncOverview';
+import { DraftNotice } from './DraftNotice';
+import { FailedSurveyCard } from './FailedSurveyCard';
+import { PendingSurveyCard } from './PendingSurveyCard';
+import { SyncSummaryPanel } from './SyncSummaryPanel';
 
 type Row =
   | { type: 'summary' | 'failedTitle' | 'pendingTitle' | 'drafts' }

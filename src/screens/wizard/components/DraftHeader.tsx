@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { SaveFailureNotice } from './SaveFailureNotice';
-import { SaveStatus } from './SaveStatus';
 import { StackHeader } from '../../../components/layout';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { useDraftValue } from '../hooks/useDraftValue';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import { SaveStatus } from './SaveStatus';
 
 interface DraftHeaderProps {
   editor: DraftEditor;

@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { DraftHeader } from './DraftHeader';
-import { RejectionNotice } from './RejectionNotice';
-import { Wizard } from './Wizard';
 import { isNewDraft } from '../../../core/surveys/survey';
 import { useAppServices, useUserServices } from '../../../hooks/useServices';
 import { useErrorToast } from '../../../hooks/useToast';
 import { playErrorHaptic, playSuccessHaptic } from '../../../platform/haptics';
 import type { SurveyWithForm } from '../../../services/surveys/surveyService';
 import { useAutomaticLocation } from '../hooks/useAutomaticLocation';
+import { DraftHeader } from './DraftHeader';
+import { RejectionNotice } from './RejectionNotice';
+import { Wizard } from './Wizard';
 
 interface DraftWizardProps extends SurveyWithForm {
   onSubmitted: () => void;

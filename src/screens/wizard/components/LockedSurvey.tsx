@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LockedSurveyHeader } from './LockedSurveyHeader';
-import { RejectionNotice } from './RejectionNotice';
-import { SyncErrorActions } from './SyncErrorActions';
 import { ActionBar, Screen, ScreenBody } from '../../../components/layout';
 import { MapCard } from '../../../components/map/MapCard';
 import { SiteMap } from '../../../components/map/SiteMap';
@@ -15,6 +12,9 @@ import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { SurveyWithForm } from '../../../services/surveys/surveyService';
 import { spacing } from '../../../theme';
 import { formatFailure } from '../../sync/queueText';
+import { LockedSurveyHeader } from './LockedSurveyHeader';
+import { RejectionNotice } from './RejectionNotice';
+import { SyncErrorActions } from './SyncErrorActions';
 
 const MAP_HEIGHT = 140;
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { FieldList } from './FieldList';
 import type { FormField, FormStep } from '../../../api/types';
 import { isAttachmentType } from '../../../core/surveys/fieldValidation';
 import {
@@ -13,6 +12,7 @@ import {
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { AttachmentField } from '../../photos/components/AttachmentField';
 import { useDraftValue } from '../hooks/useDraftValue';
+import { FieldList } from './FieldList';
 import { AnswerField } from './fields/AnswerField';
 import { SiteLabelField, SiteLocationField } from './fields/siteFields';
 

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { LockedSurveyHeader } from './LockedSurveyHeader';
 import type { Form } from '../../../api/types';
 import { ActionBar, Screen, ScreenBody } from '../../../components/layout';
 import { Button, StateMessage } from '../../../components/ui';
@@ -13,6 +12,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUserServices } from '../../../hooks/useServices';
 import { useErrorToast } from '../../../hooks/useToast';
 import type { SurveyWithForm } from '../../../services/surveys/surveyService';
+import { LockedSurveyHeader } from './LockedSurveyHeader';
 
 function describeDelivery({ syncState }: LocalSurvey, isOnline: boolean): string {
   if (syncState === 'uploaded') {

@@ -1,12 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 
-import { AccuracyWarningDialog } from './AccuracyWarningDialog';
-import { FailedPhotoNotice } from './FailedPhotoNotice';
-import { StepActions } from './StepActions';
-import { StepFields } from './StepFields';
-import { StepProgress } from './StepProgress';
-import { SubmitButton } from './SubmitButton';
 import type { FormStep } from '../../../api/types';
 import { Screen, ScreenBody } from '../../../components/layout';
 import { AnswerCards } from '../../../components/review/AnswerCards';
@@ -21,6 +15,12 @@ import {
 import { useSurveyAttachments } from '../../../hooks/useSurveyAttachments';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
 import { useStepNavigation } from '../hooks/useStepNavigation';
+import { AccuracyWarningDialog } from './AccuracyWarningDialog';
+import { FailedPhotoNotice } from './FailedPhotoNotice';
+import { StepActions } from './StepActions';
+import { StepFields } from './StepFields';
+import { StepProgress } from './StepProgress';
+import { SubmitButton } from './SubmitButton';
 
 function omitAttachmentFields(step: FormStep): FormStep {
   return { ...step, fields: step.fields.filter((field) => !isAttachmentType(field.type)) };

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { useDraftValue } from './useDraftValue';
 import { SITE_STEP_INDEX } from '../../../core/surveys/survey';
 import {
   needsAccuracyConfirmation,
@@ -12,6 +11,7 @@ import {
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { playErrorHaptic } from '../../../platform/haptics';
 import type { DraftEditor } from '../../../services/surveys/draftEditor';
+import { useDraftValue } from './useDraftValue';
 
 interface StepNavigationOptions {
   editor: DraftEditor;

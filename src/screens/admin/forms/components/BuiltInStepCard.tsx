@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { StepNumberBadge } from './StepNumberBadge';
 import { ListCard, ListRow, StatusChip } from '../../../../components/ui';
+import { StepNumberBadge } from './StepNumberBadge';
 
 interface BuiltInStepCardProps {
   stepNumber: number;

@@ -1,9 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { useFormPull } from '../hooks/useFormPull';
-import { FormCard } from './FormCard';
-import { FormMenu } from './FormMenu';
 import { Notice, QueryContent, StateMessage } from '../../../../components/ui';
 import { getErrorMessage } from '../../../../core/errorMessages';
 import { getErrorCode } from '../../../../core/errors';
@@ -12,6 +9,9 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useLocalQuery } from '../../../../hooks/useLocalQuery';
 import { useUserServices } from '../../../../hooks/useServices';
 import { useErrorToast } from '../../../../hooks/useToast';
+import { useFormPull } from '../hooks/useFormPull';
+import { FormCard } from './FormCard';
+import { FormMenu } from './FormMenu';
 
 interface FormListProps {
   projectId: string;

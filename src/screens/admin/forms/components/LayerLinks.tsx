@@ -2,13 +2,13 @@ import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SwitchRow } from './SwitchRow';
 import { LayerTile } from '../../../../components/map/LayerTile';
 import { IconTile, ListCard, ListRow, Notice, SectionTitle } from '../../../../components/ui';
 import { formatBytes, formatCount } from '../../../../core/formatting/quantities';
 import { useLayers } from '../../../../hooks/useLayers';
 import { useFormDraft } from '../hooks/useFormDraft';
 import type { ErrorDisplay } from '../hooks/useFormValidation';
+import { SwitchRow } from './SwitchRow';
 
 interface LayerLinksProps {
   errorDisplay: ErrorDisplay;

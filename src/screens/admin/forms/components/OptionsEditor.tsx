@@ -1,14 +1,14 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { PasteOptionsSheet } from './PasteOptionsSheet';
-import { ReorderSheet } from './ReorderSheet';
 import { Button, FieldError, FieldLabel, IconButton, InputBox } from '../../../../components/ui';
 import { getOptionCountError, listOptionErrors } from '../../../../core/forms/fieldRules';
 import { setOptionText } from '../../../../core/forms/optionList';
 import { useToast } from '../../../../hooks/useToast';
 import { spacing } from '../../../../theme';
 import { NEXT_FIELD_PROPS } from '../../../auth/accountInputProps';
+import { PasteOptionsSheet } from './PasteOptionsSheet';
+import { ReorderSheet } from './ReorderSheet';
 
 // Hundreds of native inputs would delay opening the editor, and every keystroke in it.
 const COLLAPSED_ROW_COUNT = 20;

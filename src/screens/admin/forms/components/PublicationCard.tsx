@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { SwitchRow } from './SwitchRow';
 import { IconTile, ListCard, SectionTitle } from '../../../../components/ui';
 import { useFormDraft } from '../hooks/useFormDraft';
+import { SwitchRow } from './SwitchRow';
 
 export function PublicationCard(): ReactElement {
   const { editor, draft } = useFormDraft();

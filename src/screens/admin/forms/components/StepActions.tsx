@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { FieldTypeSheet } from './FieldTypeSheet';
-import { ReorderSheet } from './ReorderSheet';
 import type { FieldType } from '../../../../api/types';
 import { ConfirmDialog, MenuSheet } from '../../../../components/ui';
 import { formatCount } from '../../../../core/formatting/quantities';
@@ -16,6 +14,8 @@ import {
 } from '../../../../core/forms/stepEditing';
 import type { OverlaySetter, StepOverlay } from '../builderOverlay';
 import { useFormDraft } from '../hooks/useFormDraft';
+import { FieldTypeSheet } from './FieldTypeSheet';
+import { ReorderSheet } from './ReorderSheet';
 
 interface StepActionsProps extends StepOverlay {
   setOverlay: OverlaySetter;

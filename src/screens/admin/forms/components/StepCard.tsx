@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FieldRow } from './FieldRow';
-import { StepNumberBadge } from './StepNumberBadge';
 import { Button, FieldError, IconButton, InputBox } from '../../../../components/ui';
 import type { StepContent } from '../../../../core/forms/formContent';
 import { createStyles, fontFamilies, getCardStyle, spacing } from '../../../../theme';
 import type { OverlaySetter } from '../builderOverlay';
 import type { ErrorDisplay } from '../hooks/useFormValidation';
+import { FieldRow } from './FieldRow';
+import { StepNumberBadge } from './StepNumberBadge';
 
 interface StepCardProps {
   step: StepContent;

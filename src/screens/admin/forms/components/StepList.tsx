@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button, Notice, SectionTitle } from '../../../../components/ui';
 import { formatStepTitle, getStepNumber } from '../../../../core/forms/formText';
 import { createStep, updateStep } from '../../../../core/forms/stepEditing';
 import type { BuilderOverlay } from '../builderOverlay';
+import { useFormDraft } from '../hooks/useFormDraft';
+import type { ErrorDisplay } from '../hooks/useFormValidation';
 import { BuiltInStepCard } from './BuiltInStepCard';
 import { FieldActions } from './FieldActions';
 import { ReorderSheet } from './ReorderSheet';
 import { StepActions } from './StepActions';
 import { StepCard } from './StepCard';
-import { Button, Notice, SectionTitle } from '../../../../components/ui';
-import { useFormDraft } from '../hooks/useFormDraft';
-import type { ErrorDisplay } from '../hooks/useFormValidation';
 
 interface StepListProps {
   errorDisplay: ErrorDisplay;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ExtentCard } from './ExtentCard';
 import type { ProjectCreate } from '../../../../api/types';
 import { NumberField } from '../../../../components/NumberField';
 import { AppText, DividedList, Icon, LabelledField, ListRow } from '../../../../components/ui';
@@ -10,6 +9,7 @@ import type { BoundingBox } from '../../../../core/geometry/coordinates';
 import { describeExtentSize } from '../../../../core/projects/extent';
 import type { ProjectInput } from '../../../../core/projects/projectSchema';
 import { spacing } from '../../../../theme';
+import { ExtentCard } from './ExtentCard';
 
 const EDGE_INPUTS = [
   { name: 'extent.north', label: 'North', placeholder: 'Latitude' },

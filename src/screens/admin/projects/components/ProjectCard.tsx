@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ExtentCard } from './ExtentCard';
 import { Button, ListRow } from '../../../../components/ui';
 import { describeExtentSize } from '../../../../core/projects/extent';
 import type { LocalProject } from '../../../../database/repositories/projects';
+import { ExtentCard } from './ExtentCard';
 
 interface ProjectCardProps {
   project: LocalProject;

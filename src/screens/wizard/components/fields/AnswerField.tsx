@@ -1,14 +1,14 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 
-import type { AnswerInputProps } from './answerInputProps';
-import { MultiChoiceInput, SingleChoiceInput } from './choiceInputs';
-import { DateAnswerInput, GpsPointInput, NumberAnswerInput, TextAnswerInput } from './valueInputs';
 import type { AttachmentKind, FieldType, FormField } from '../../../../api/types';
 import { isAnswered } from '../../../../core/surveys/fieldValidation';
 import { getAnswer } from '../../../../core/surveys/survey';
 import { getFieldError } from '../../../../core/surveys/surveyValidation';
 import type { DraftEditor } from '../../../../services/surveys/draftEditor';
 import { useDraftValue } from '../../hooks/useDraftValue';
+import type { AnswerInputProps } from './answerInputProps';
+import { MultiChoiceInput, SingleChoiceInput } from './choiceInputs';
+import { DateAnswerInput, GpsPointInput, NumberAnswerInput, TextAnswerInput } from './valueInputs';
 
 type AnswerType = Exclude<FieldType, AttachmentKind>;
 

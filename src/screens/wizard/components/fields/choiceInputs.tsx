@@ -2,8 +2,6 @@ import { intersection, xor } from 'es-toolkit/array';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { AnswerInputProps } from './answerInputProps';
-import { OptionSheet } from './OptionSheet';
 import {
   Button,
   ChoicePill,
@@ -14,6 +12,8 @@ import {
 import { formatAnswer } from '../../../../core/surveys/answerText';
 import { isAnswered } from '../../../../core/surveys/fieldValidation';
 import { createStyles, spacing } from '../../../../theme';
+import type { AnswerInputProps } from './answerInputProps';
+import { OptionSheet } from './OptionSheet';
 
 const MAX_INLINE_ROW_COUNT = 8;
 const MAX_INLINE_PILL_COUNT = 16;

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import type { AnswerInputProps } from './answerInputProps';
 import { NumberField } from '../../../../components/NumberField';
 import { DateField, TextField } from '../../../../components/ui';
 import { formatNumberRange } from '../../../../core/surveys/answerText';
 import { parseNumberInput } from '../../../../core/surveys/numberInput';
 import { LocationField } from '../location/LocationField';
+import type { AnswerInputProps } from './answerInputProps';
 
 export function TextAnswerInput({ labelProps, answer, onChange }: AnswerInputProps): ReactElement {
   return (

@@ -2,10 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { CoordinatesSheet } from './CoordinatesSheet';
-import { GpsStatus } from './GpsStatus';
-import { PinPlacementModal } from './PinPlacementModal';
-import { SavedLocationRow } from './SavedLocationRow';
 import type { Location } from '../../../../api/types';
 import {
   Button,
@@ -21,6 +17,10 @@ import { useAppServices } from '../../../../hooks/useServices';
 import { useErrorToast } from '../../../../hooks/useToast';
 import { playCaptureHaptic } from '../../../../platform/haptics';
 import { createStyles, getEmphasisBorder, radius, spacing } from '../../../../theme';
+import { CoordinatesSheet } from './CoordinatesSheet';
+import { GpsStatus } from './GpsStatus';
+import { PinPlacementModal } from './PinPlacementModal';
+import { SavedLocationRow } from './SavedLocationRow';
 
 /** A fix further than this from the saved location suggests that the surveyor has left the site. */
 const MAX_UNCONFIRMED_MOVE_M = 100;
