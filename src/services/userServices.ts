@@ -52,5 +52,6 @@ export class UserServices {
     // A failed recovery, as on a full disk, must not keep the user from their surveys.
     await this.attachmentServices.recoverAfterRestart().catch(logError);
     await this.layerService.recoverAfterRestart().catch(logError);
+    await this.exportService.deleteDownloadedFiles().catch(logError);
   }
 }

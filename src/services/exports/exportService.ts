@@ -1,12 +1,10 @@
-import { once } from 'es-toolkit/function';
-
 import type { DownloadOptions } from '../../api/client';
 import { downloadFormExport, downloadSurveyReport } from '../../api/exports';
 import type { ExportFormat, Form } from '../../api/types';
 import { type DayRange, getSubmissionBounds } from '../../core/admin/dayRange';
 import { getExportFileName, getReportFileName } from '../../core/admin/exportFileNames';
-import { AppError, logError } from '../../core/errors';
 import { formatIsoDate } from '../../core/formatting/dates';
+import { assertFreeSpace } from '../freeSpace';
 import type { ServiceContext } from '../serviceContext';
 
 const MIME_TYPES: Record<ExportFormat, string> = {
@@ -37,9 +35,6 @@ function getTimeZone(): string {
 
 /** Downloads exports and site reports into the cache directory, for the share sheet. */
 export class ExportService {
-  /** A receiving app can still be reading a shared file, so only a later process deletes it. */
-  private readonly deleteOldFilesOnce = once(() => this.deleteAllFiles().catch(logError));
-
   constructor(private readonly context: ServiceContext) {}
 
   async downloadExport(request: ExportRequest, options: TransferOptions): Promise<ExportedFile> {
@@ -49,7 +44,7 @@ export class ExportService {
     const name = getExportFileName({ formName: form.name, format, dayRange, today });
     const query = { format, timeZone: getTimeZone(), ...getSubmissionBounds(dayRange) };
     const uri = await this.writeCacheFile(name, async (destinationUri) => {
-      await this.assertAvailableBytes(estimatedBytes);
+      await assertFreeSpace(this.context, estimatedBytes);
       await downloadFormExport(api, form.id, { ...options, query, destinationUri });
     });
     return { name, uri, mime: MIME_TYPES[format] };
@@ -71,6 +66,15 @@ export class ExportService {
     return this.context.device.sharing.shareFile(uri, mime);
   }
 
+  /** Runs only at launch, because a receiving app can still be reading a file just shared. */
+  async deleteDownloadedFiles(): Promise<void> {
+    const { fileSystem } = this.context.device;
+    const files = await fileSystem.listFiles(fileSystem.getCacheUri(this.getDirectoryPath()));
+    for (const { uri } of files) {
+      await fileSystem.deleteFile(uri);
+    }
+  }
+
   /** Returns the file's URI. A failure of `writeFile` leaves no partial file. */
   private async writeCacheFile(
     fileName: string,
@@ -78,30 +82,12 @@ export class ExportService {
   ): Promise<string> {
     const { fileSystem } = this.context.device;
     const uri = fileSystem.getCacheUri(`${this.getDirectoryPath()}/${fileName}`);
-    await this.deleteOldFilesOnce();
     try {
       await writeFile(uri);
       return uri;
     } catch (error) {
       await fileSystem.deleteFile(uri);
       throw error;
-    }
-  }
-
-  private async assertAvailableBytes(estimatedBytes: number): Promise<void> {
-    const availableBytes = await this.context.device.fileSystem.getAvailableBytes();
-    if (availableBytes !== null && estimatedBytes > availableBytes) {
-      const detail = `estimatedBytes=${estimatedBytes} exceeds availableBytes=${availableBytes}`;
-      throw new AppError('storage_full', detail);
-    }
-  }
-
-  private async deleteAllFiles(): Promise<void> {
-    const { fileSystem } = this.context.device;
-    for (const file of await fileSystem.listFiles(
-      fileSystem.getCacheUri(this.getDirectoryPath()),
-    )) {
-      await fileSystem.deleteFile(file.uri);
     }
   }
 

@@ -6,6 +6,7 @@ import type { LayerCopy } from '../../core/layers/localLayer';
 import { MEGABYTE } from '../../core/limits';
 import { findLayer, updateLayerState } from '../../database/repositories/layers';
 import { createLayerDownloadStore, type DownloadProgress } from '../../stores/layerDownloadStore';
+import { assertFreeSpace } from '../freeSpace';
 import type { ServiceContext } from '../serviceContext';
 import type { LayerFiles } from './layerFiles';
 
@@ -57,7 +58,7 @@ export class LayerDownloader {
   /** Removes a copy that cannot be opened, so that it no longer looks ready. */
   async discardDamagedCopy(layerId: string, { localPath }: LayerCopy): Promise<void> {
     const layer = await findLayer(this.context.database.executor, layerId);
-    // The files of a copy that was replaced meanwhile are missing for a good reason.
+    // A concurrent download deletes the files of the copy that it replaces, which is not damage.
     if (layer?.copy?.localPath === localPath) {
       await this.removeCopy(layerId);
       this.endDownload(layerId, 'layer_copy_damaged');
@@ -78,7 +79,8 @@ export class LayerDownloader {
     };
     const localPath = this.files.createCopyPath();
     try {
-      await this.assertFreeSpace(layer);
+      const requiredBytes = Math.ceil(layer.bytes * STORED_BYTES_PER_FILE_BYTE) + RESERVED_BYTES;
+      await assertFreeSpace(this.context, requiredBytes, 'layer_storage_low');
       reportProgress('downloading', 0);
       await this.context.api.downloadFile(layer.geojsonUrl, {
         destinationUri: this.files.getUri(localPath),
@@ -100,15 +102,6 @@ export class LayerDownloader {
     } catch (error) {
       await this.files.deleteCopy(localPath).catch(logError);
       throw error;
-    }
-  }
-
-  private async assertFreeSpace(layer: Layer): Promise<void> {
-    const availableBytes = await this.context.device.fileSystem.getAvailableBytes();
-    const requiredBytes = Math.ceil(layer.bytes * STORED_BYTES_PER_FILE_BYTE) + RESERVED_BYTES;
-    if (availableBytes !== null && availableBytes < requiredBytes) {
-      const detail = `availableBytes=${availableBytes} is below requiredBytes=${requiredBytes}`;
-      throw new AppError('layer_storage_low', detail);
     }
   }
 

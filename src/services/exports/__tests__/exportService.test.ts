@@ -83,13 +83,13 @@ describe('downloadExport', () => {
     expect(context.phone.fileSystem.files.has(earlierFile.uri)).toBe(true);
   });
 
-  it('deletes the exports of an earlier process', async () => {
+  it('leaves no file after the next launch', async () => {
     const context = await createTestContext({ role: 'admin' });
     await downloadExport(context);
 
-    const file = await downloadExport(await restartServices(context), { format: 'zip' });
+    await restartServices(context);
 
-    expect([...context.phone.fileSystem.files.keys()]).toEqual([file.uri]);
+    expect(context.phone.fileSystem.files.size).toBe(0);
   });
 });
 
