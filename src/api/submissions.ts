@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ApiClient } from './client';
 import { assertResponseShape } from './responses';
-import type { HistoryEntry, Survey, SurveyPage, SurveySubmission } from './types';
+import type { Survey, SurveyPage, SurveySubmission } from './types';
 
 /** Small enough that parsing and storing one page does not freeze the screen. */
 export const PULL_PAGE_SIZE = 100;
@@ -30,9 +30,4 @@ export function fetchChangedSurveys(
 ): Promise<SurveyPage> {
   const query = { scope: 'project', projectId, cursor, limit: PULL_PAGE_SIZE };
   return api.requestJson('GET', '/surveys', { query });
-}
-
-/** Returns every submission of the survey, oldest first. */
-export function fetchSurveyHistory(api: ApiClient, surveyId: string): Promise<HistoryEntry[]> {
-  return api.requestJson('GET', `/surveys/${surveyId}/history`);
 }

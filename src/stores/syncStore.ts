@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union, without } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -73,7 +73,10 @@ export function reportUploadFraction(
 
 export function reportUploadSuccess(store: SyncStore, attachment: LocalAttachment): void {
   reportUploadFraction(store, attachment, 1);
-  store.setState((state) => ({ storedCount: state.storedCount + 1 }));
+  store.setState((state) => ({
+    storedCount: state.storedCount + 1,
+    interruptedIds: without(state.interruptedIds, attachment.id),
+  }));
 }
 
 export function reportUploadFailure(store: SyncStore, attachment: LocalAttachment): void {

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { removeMember } from '../../src/api/members';
-import { fetchSurveyHistory } from '../../src/api/submissions';
+import { fetchSurveyHistory } from '../../src/api/review';
 import { createTestInvite, signInAccount } from '../support/apiSetup';
 import type { PhoneContext } from '../support/testContext';
 import {
@@ -53,7 +53,7 @@ export function defineServiceTests(getServer: () => ContractServer): void {
     expect(hash('sha256', content)).toBe(sentPhoto.sha256);
   });
 
-  it('carries a rejection to the phone and its correction back', async () => {
+  it('uploads the correction of a pulled rejection', async () => {
     const { id } = await project.rejectSurvey(await syncTestSurvey(context, { photoCount: 1 }));
     await runSync(context);
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { fetchChangedSurveys, fetchSurveyHistory } from '../../src/api/submissions';
+import { fetchSurveyHistory } from '../../src/api/review';
+import { fetchChangedSurveys } from '../../src/api/submissions';
 import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
 import { type ContractServer, expectRefusal, TestProject } from './contractServer';
 

@@ -5,6 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 const TIME_PATTERN = 'h:mm aaa';
+const DAY_NAMES_BY_ELAPSED_DAYS: Partial<Record<number, string>> = { 0: 'today', 1: 'yesterday' };
 
 /** Returns the local calendar day of `date` as YYYY-MM-DD. */
 export function formatIsoDate(date: Date): string {
@@ -49,6 +50,6 @@ export function formatRecency(timestamp: string, now: Date): string {
 /** "today at 7:15 am", "yesterday at 7:15 am" or "3 Jan 2027 at 7:15 am". */
 export function formatDayAndTime(timestamp: string, now: Date): string {
   const elapsedDays = differenceInCalendarDays(now, parseISO(timestamp));
-  const day = ['today', 'yesterday'][elapsedDays] ?? formatDate(timestamp);
+  const day = DAY_NAMES_BY_ELAPSED_DAYS[elapsedDays] ?? formatDate(timestamp);
   return `${day} at ${formatTime(timestamp)}`;
 }

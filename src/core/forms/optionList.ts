@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit/array';
 const LINE_BREAK = /[\n\v\r\u2028\u2029]/;
 const INVISIBLE_CHARACTERS = /[\0\u200b\ufeff]/g;
 
-/** Separators of a list on one line, in order of priority. Commas are the last resort. */
+/** Separators of a list on one line, in order of priority. The fallback is a comma. */
 const INLINE_SEPARATORS = ['\t', '•', ';', '|'];
 /** A comma inside quotes, brackets or a number such as 1,000 does not end an item. */
 const COMMA_SEPARATED_ITEM = /(?:"[^"]*"|“[^”]*”|\([^)]*\)|\d,(?=\d{3}\b)|[^,])+/g;

@@ -1,4 +1,4 @@
-import type { Coordinates } from './coordinates';
+import { type Coordinates, RADIANS_PER_DEGREE } from './coordinates';
 
 const DIRECTIONS = [
   'north',
@@ -11,15 +11,11 @@ const DIRECTIONS = [
   'north-west',
 ] as const;
 
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
 /** Returns the compass point nearest to the initial great-circle bearing. */
 export function getCompassDirection(origin: Coordinates, destination: Coordinates): string {
-  const originLat = toRadians(origin.lat);
-  const destinationLat = toRadians(destination.lat);
-  const lonDifference = toRadians(destination.lon - origin.lon);
+  const originLat = origin.lat * RADIANS_PER_DEGREE;
+  const destinationLat = destination.lat * RADIANS_PER_DEGREE;
+  const lonDifference = (destination.lon - origin.lon) * RADIANS_PER_DEGREE;
   const bearing = Math.atan2(
     Math.sin(lonDifference) * Math.cos(destinationLat),
     Math.cos(originLat) * Math.sin(destinationLat) -

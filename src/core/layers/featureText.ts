@@ -3,7 +3,7 @@ import { unescape, upperFirst, words } from 'es-toolkit/string';
 import { z } from 'zod';
 
 import { formatDateTime } from '../formatting/dates';
-import { formatInteger } from '../formatting/quantities';
+import { formatDistance } from '../formatting/quantities';
 import { getCompassDirection } from '../geometry/compass';
 import type { Coordinates } from '../geometry/coordinates';
 import type { FeatureProperties } from './normalForm';
@@ -76,11 +76,7 @@ export function describeFeature(
 }
 
 function formatKilometres(distanceM: number): string {
-  const distanceKm = distanceM / 1000;
-  if (distanceKm >= 100) {
-    return `${formatInteger(Math.round(distanceKm))} km`;
-  }
-  return `${distanceKm.toFixed(distanceKm < 1 ? 2 : 1)} km`;
+  return distanceM < 1000 ? `${(distanceM / 1000).toFixed(2)} km` : formatDistance(distanceM);
 }
 
 /** "3.4 km south-east", or "0 km · you are inside". */

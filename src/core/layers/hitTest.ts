@@ -18,23 +18,23 @@ import {
 import { buildOutline } from './shapeSelection';
 
 /** In screen points. */
-const FINGER_RADIUS = 20;
-/** When zoomed out, a whole layer can be under the finger. Only its nearest runs are measured. */
+const TOUCH_RADIUS = 20;
+/** At a low zoom, TOUCH_RADIUS can cover a whole layer. Only the nearest runs are measured. */
 const MAX_RUN_COUNT = 200;
 
 interface TargetClass {
   /** The lowest wins. */
   priority: number;
   /** The screen points by which a tap may miss. */
-  reach: number;
+  tolerance: number;
 }
 
 const TARGET_CLASSES: Record<ShapeKind | 'smallShape', TargetClass> = {
-  point: { priority: 0, reach: FINGER_RADIUS },
-  smallShape: { priority: 1, reach: FINGER_RADIUS },
+  point: { priority: 0, tolerance: TOUCH_RADIUS },
+  smallShape: { priority: 1, tolerance: TOUCH_RADIUS },
   // Narrower, so that a road does not take the taps meant for the parcels beside it.
-  line: { priority: 2, reach: FINGER_RADIUS / 2 },
-  polygon: { priority: 3, reach: 0 },
+  line: { priority: 2, tolerance: TOUCH_RADIUS / 2 },
+  polygon: { priority: 3, tolerance: 0 },
 };
 
 /** About 500 m. The centre of a larger polygon can be far from the site that the user means. */
@@ -78,7 +78,7 @@ function getRunDistance(index: LayerIndex, run: Run, tap: Coordinates): number {
 
 function getTargetClass(index: LayerIndex, partIndex: number, zoom: number): TargetClass {
   const kind = getPartKind(index, partIndex);
-  const isSmall = getPartSize(index, partIndex) < FINGER_RADIUS * getDegreesPerPoint(zoom);
+  const isSmall = getPartSize(index, partIndex) < TOUCH_RADIUS * getDegreesPerPoint(zoom);
   return TARGET_CLASSES[isSmall && kind !== 'point' ? 'smallShape' : kind];
 }
 
@@ -89,19 +89,19 @@ function listCandidates(index: LayerIndex, tap: Coordinates, zoom: number): Cand
     return { partIndex, priority, distance: 0, area: getRingArea(outerRing) };
   });
 
-  const searchRadius = FINGER_RADIUS * getDegreesPerPoint(zoom);
+  const searchRadius = TOUCH_RADIUS * getDegreesPerPoint(zoom);
   for (const runIndex of index.runTree.neighbors(tap.lon, tap.lat, MAX_RUN_COUNT, searchRadius)) {
     const run = getRun(index, runIndex);
-    const { priority, reach } = getTargetClass(index, run.partIndex, zoom);
+    const { priority, tolerance } = getTargetClass(index, run.partIndex, zoom);
     const distance = getRunDistance(index, run, tap);
-    if (distance < reach * getDegreesPerPoint(zoom)) {
+    if (distance < tolerance * getDegreesPerPoint(zoom)) {
       candidates.push({ partIndex: run.partIndex, priority, distance, area: 0 });
     }
   }
   return candidates;
 }
 
-/** Returns the smallest part under the finger, across the layers of `sources`. */
+/** Returns the smallest part at `tap`, across the layers of `sources`. */
 export function findTappedPart<Source extends { index: LayerIndex }>(
   sources: Source[],
   tap: Coordinates,
@@ -120,7 +120,7 @@ function isSiteSizedPolygon(index: LayerIndex, partIndex: number): boolean {
   );
 }
 
-/** Returns where a survey of the part goes: on a point, inside a small polygon, else at `tap`. */
+/** Returns the part's position if it is a point, a small polygon's interior point, or `tap`. */
 export function getSitePosition(
   index: LayerIndex,
   partIndex: number,

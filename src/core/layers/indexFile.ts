@@ -3,6 +3,7 @@
 import { sum } from 'es-toolkit/math';
 import Flatbush from 'flatbush';
 
+import { concatBytes } from '../bytes';
 import type { LayerIndex } from './layerIndex';
 
 /** Increase it on any change to the sections. An index of another version is rebuilt on opening. */
@@ -37,13 +38,7 @@ export function encodeIndexFile(index: LayerIndex): Uint8Array<ArrayBuffer> {
   const lengths = sections.map((section) => section.length);
   const header = new Uint8Array(Int32Array.of(FORMAT_VERSION, ...lengths).buffer);
 
-  const file = new Uint8Array(HEADER_BYTES + sum(lengths));
-  let offset = 0;
-  for (const bytes of [header, ...sections]) {
-    file.set(bytes, offset);
-    offset += bytes.length;
-  }
-  return file;
+  return concatBytes([header, ...sections]);
 }
 
 /** Returns null when the file is truncated or has another format version. */

@@ -13,7 +13,7 @@ export const PART_KINDS: ShapeKind[] = ['point', 'line', 'polygon'];
  * A layer's geometry in flat arrays (see docs/map.md).
  *
  * A feature has parts (one point, line or polygon each), a part has paths (a polygon's outer ring
- * and then its holes), and a path has vertices. A run is a short stretch of one path.
+ * and then its holes), and a path has vertices. A run is a short range of one path's vertices.
  * In each `…Starts` array, the children of item `i` are `starts[i]` to `starts[i + 1] - 1`.
  */
 export interface LayerIndex {

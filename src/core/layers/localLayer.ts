@@ -23,6 +23,10 @@ export interface LocalLayer extends Layer, LayerDisplay {
   copy: LayerCopy | null;
 }
 
+export function getLayerDirectory(userDirectory: string): string {
+  return `${userDirectory}/layers`;
+}
+
 /** True when the layer is not on this phone, or the server has a newer file. */
 export function needsDownload({ copy, sha256 }: LocalLayer): boolean {
   return copy?.sha256 !== sha256;

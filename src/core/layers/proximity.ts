@@ -14,7 +14,7 @@ import {
 } from './layerIndex';
 
 /** geoflatbush compares cosines, which resolve short distances only to about 0.1 m. */
-const SEARCH_SLACK_M = 0.5;
+const SEARCH_TOLERANCE_M = 0.5;
 /** Scanning this many runs costs less than searching past the runs of all nearer features. */
 const MAX_SCANNED_RUNS = 256;
 
@@ -50,7 +50,7 @@ function searchRuns(
 ): Proximity {
   const { lat, lon } = origin;
   const nearestRuns = around(index.runTree, lon, lat, 1, Infinity, acceptsRun);
-  const radiusKm = (scanRuns(index, nearestRuns, origin).distanceM + SEARCH_SLACK_M) / 1000;
+  const radiusKm = (scanRuns(index, nearestRuns, origin).distanceM + SEARCH_TOLERANCE_M) / 1000;
   return scanRuns(index, around(index.runTree, lon, lat, Infinity, radiusKm, acceptsRun), origin);
 }
 
@@ -60,10 +60,15 @@ function isInRange(value: number, { start, end }: IndexRange): boolean {
 
 /** Returns the first run of the part, by binary search. */
 function findFirstRun(index: LayerIndex, partIndex: number): number {
-  let [low, high] = [0, index.runs.length / VALUES_PER_RUN];
+  let low = 0;
+  let high = index.runs.length / VALUES_PER_RUN;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = getRun(index, middle).partIndex < partIndex ? [middle + 1, high] : [low, middle];
+    if (getRun(index, middle).partIndex < partIndex) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
   return low;
 }

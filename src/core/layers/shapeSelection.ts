@@ -129,28 +129,30 @@ export function selectShapes(
   budget = SHAPE_BUDGET,
 ): LayerSelection[] {
   const bounds = toMicrodegrees(viewport.bounds);
-  const layers = indexes.map((index, position) => ({
+  const layers = indexes.map((index, outputIndex) => ({
     index,
-    position,
+    outputIndex,
     ranks: index.rankTree.search(...bounds),
   }));
   const selections: LayerSelection[] = [];
-  const remainder = { ...budget };
+  const remainingBudget = { ...budget };
 
-  sortBy(layers, [({ ranks }) => ranks.length]).forEach(({ index, position, ranks }, turn) => {
+  let remainingLayerCount = layers.length;
+  for (const { index, outputIndex, ranks } of sortBy(layers, [(layer) => layer.ranks.length])) {
     const share = {
-      shapeCount: Math.floor(remainder.shapeCount / (layers.length - turn)),
-      vertexCount: Math.floor(remainder.vertexCount / (layers.length - turn)),
+      shapeCount: Math.floor(remainingBudget.shapeCount / remainingLayerCount),
+      vertexCount: Math.floor(remainingBudget.vertexCount / remainingLayerCount),
     };
     const partIndexes = new Int32Array(ranks)
       .sort()
       .subarray(0, share.shapeCount)
       .map((rank) => index.partsByRank[rank] ?? 0);
     const { shapes, vertexCount } = buildShapes(index, partIndexes, viewport, share.vertexCount);
-    remainder.shapeCount -= shapes.length;
-    remainder.vertexCount -= vertexCount;
-    selections[position] = { shapes, omittedCount: ranks.length - shapes.length };
-  });
+    remainingBudget.shapeCount -= shapes.length;
+    remainingBudget.vertexCount -= vertexCount;
+    remainingLayerCount -= 1;
+    selections[outputIndex] = { shapes, omittedCount: ranks.length - shapes.length };
+  }
   return selections;
 }
 

@@ -1,12 +1,11 @@
 import { clamp } from 'es-toolkit/math';
 
-import type { BoundingBox, Coordinates } from '../geometry/coordinates';
+import { type BoundingBox, type Coordinates, RADIANS_PER_DEGREE } from '../geometry/coordinates';
 
 /** At zoom 0 the Web Mercator world is this many points wide. Each level doubles it. */
 const WORLD_SIZE = 256;
 const METRES_PER_DEGREE = 111_195;
 const MAX_LATITUDE = 85.05;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const MAX_ZOOM = 20;
 /** Shows a few neighbouring properties. */
@@ -101,7 +100,7 @@ export function fitCamera(
   };
 }
 
-/** Ignores the rounding that a camera undergoes on its way through the native map. */
+/** Compares within a tolerance, because the native map rounds a camera's centre and zoom. */
 export function isSameCamera(first: Camera, second: Camera): boolean {
   const offset = Math.hypot(
     first.center.lon - second.center.lon,

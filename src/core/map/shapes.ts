@@ -1,4 +1,4 @@
-/** Named as the native map expects, so that no vertex is copied on its way there. */
+/** Named as the native map expects, so that vertices are passed to it without conversion. */
 export interface Vertex {
   latitude: number;
   longitude: number;

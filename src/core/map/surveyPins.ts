@@ -28,7 +28,7 @@ export interface SiteGroup extends Coordinates {
 }
 
 /**
- * Groups `sites` by a grid that is fixed to the ground, so that a pan keeps the groups. One pass
+ * Groups `sites` by a grid of geographic coordinates, so that a pan keeps the groups. One pass
  * needs no index, which would have to be rebuilt each time a survey changes.
  */
 function clusterSites(sites: SurveySite[], { center, zoom }: Camera): SiteGroup[] {

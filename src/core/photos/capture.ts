@@ -38,12 +38,12 @@ export interface FailedPhoto extends QueuedPhoto {
 }
 
 /** Returns whether a fix from `fixTime` is close enough to the shutter time to locate the photo. */
-export function isFixContemporary(
+export function isFixNearCaptureTime(
   request: CaptureRequest,
   captureTime: string,
   fixTime: Date,
 ): boolean {
-  // A camera cannot fire before it opens, whatever its EXIF time says.
+  // An EXIF time earlier than `startedAt` is wrong, so it is clamped.
   const shutterTimeMs = Math.max(Date.parse(captureTime), Date.parse(request.startedAt));
   const lagMs = fixTime.getTime() - shutterTimeMs;
   return lagMs >= -MAX_FIX_LEAD_MS && lagMs <= MAX_FIX_LAG_MS;
@@ -59,7 +59,7 @@ export function resolveMetadata(request: CaptureRequest, tags: ExifTags): PhotoM
   const captureTime = applyDefaultOffset(
     metadata.captureTime ?? format(startTime, "yyyy-MM-dd'T'HH:mm:ssxxx"),
   );
-  const fix = isFixContemporary(request, captureTime, startTime) ? request.startFix : null;
+  const fix = isFixNearCaptureTime(request, captureTime, startTime) ? request.startFix : null;
   return { captureTime, location: metadata.location ?? (fix && { ...fix, source: 'device' }) };
 }
 
@@ -70,7 +70,7 @@ export function isFailedPhoto(photo: QueuedPhoto): photo is FailedPhoto {
 /** Returns whether a failed photo's original is worth processing again. */
 export function canRetryPhoto({ errorCode, source }: FailedPhoto): boolean {
   if (errorCode === 'photo_undecodable') {
-    // A camera writes a supported format, so its photo more likely met a shortage of memory.
+    // A camera writes a supported format, so the likely cause is an out-of-memory error.
     return source === 'camera';
   }
   return errorCode !== 'photo_missing' && errorCode !== 'photo_empty';

@@ -1,6 +1,7 @@
 import piexif from 'piexifjs';
 
 import type { Location } from '../../api/types';
+import { concatBytes } from '../bytes';
 import { type PhotoMetadata, splitCaptureTime } from './photoMetadata';
 
 const MARKERS = { start: 0xffd8, end: 0xffd9, jfif: 0xffe0, exif: 0xffe1, lastApplication: 0xffef };
@@ -77,14 +78,7 @@ function listRetainedParts(jpeg: Uint8Array): Uint8Array[] {
  * `piexif.insert` needs the whole file as a string, which blocks the JS thread for over 100 ms.
  */
 export function embedExif(jpeg: Uint8Array, metadata: PhotoMetadata): Uint8Array<ArrayBuffer> {
-  const parts = [buildHeader(metadata), ...listRetainedParts(jpeg)];
-  const output = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    output.set(part, offset);
-    offset += part.length;
-  }
-  return output;
+  return concatBytes([buildHeader(metadata), ...listRetainedParts(jpeg)]);
 }
 
 /** Returns whether `bytes` has both the start and the end marker. Padding may follow the latter. */

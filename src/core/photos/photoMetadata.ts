@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { Location, LocationSource } from '../../api/types';
+import { areCoordinatesInRange } from '../geometry/coordinates';
 
 /** The picker's flat EXIF dictionary, whose value types differ between iOS and Android. */
 export type ExifTags = Record<string, unknown>;
@@ -50,9 +51,8 @@ function parseAccuracy(value: unknown): number | null {
 function parseLocation(tags: ExifTags): PhotoLocation | null {
   const lat = parseCoordinate(tags.GPSLatitude, tags.GPSLatitudeRef);
   const lon = parseCoordinate(tags.GPSLongitude, tags.GPSLongitudeRef);
-  const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   // Android reports redacted and unparseable coordinates as 0,0.
-  if (!isInRange || (lat === 0 && lon === 0)) {
+  if (!areCoordinatesInRange({ lat, lon }) || (lat === 0 && lon === 0)) {
     return null;
   }
   return { lat, lon, accuracyM: parseAccuracy(tags.GPSHPositioningError), source: 'exif' };

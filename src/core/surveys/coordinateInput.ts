@@ -1,9 +1,14 @@
 import { clamp } from 'es-toolkit/math';
 
-import { type BoundingBox, type Coordinates, getDistanceM } from '../geometry/coordinates';
+import {
+  areCoordinatesInRange,
+  type BoundingBox,
+  type Coordinates,
+  getDistanceM,
+} from '../geometry/coordinates';
 import { normalizeMinusSigns } from './numberInput';
 
-/** A correction is suggested only if it lands this close to the project's extent. */
+/** A correction is suggested only if it is within this distance of the project's extent. */
 const MAX_CORRECTION_DISTANCE_M = 100_000;
 
 /** A Google Maps place link holds the pin after `!3d`, and only the viewport centre after `@`. */
@@ -62,10 +67,6 @@ function parseCoordinates(text: string): Coordinates | null {
   return lat === null || lon === null ? null : { lat, lon };
 }
 
-function isInRange({ lat, lon }: Coordinates): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-}
-
 function getDistanceToExtentM(point: Coordinates, [west, south, east, north]: BoundingBox): number {
   return getDistanceM(point, {
     lat: clamp(point.lat, south, north),
@@ -90,7 +91,8 @@ export function readCoordinateInput(text: string, extent: BoundingBox): Coordina
   }
 
   const isNearExtent = (point: Coordinates): boolean =>
-    isInRange(point) && getDistanceToExtentM(point, extent) <= MAX_CORRECTION_DISTANCE_M;
+    areCoordinatesInRange(point) &&
+    getDistanceToExtentM(point, extent) <= MAX_CORRECTION_DISTANCE_M;
 
   if (!isNearExtent(coordinates)) {
     const signCorrection = listSignVariants(coordinates).find(isNearExtent);
@@ -103,7 +105,7 @@ export function readCoordinateInput(text: string, extent: BoundingBox): Coordina
       return { kind: 'order_corrected', coordinates: orderCorrection };
     }
   }
-  if (!isInRange(coordinates)) {
+  if (!areCoordinatesInRange(coordinates)) {
     return { kind: 'out_of_range' };
   }
   const distanceM = getDistanceToExtentM(coordinates, extent);

@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { FormStep } from '../../api/types';
 import type { FieldReference } from '../../core/attachments/attachment';
 import { AppError } from '../../core/errors';
+import { listFields } from '../../core/forms/formContent';
 import { getAttachmentLimits } from '../../core/surveys/fieldValidation';
 import type { Executor } from '../database';
 import { surveys } from '../tables/surveys';
@@ -45,7 +46,7 @@ export async function getRemainingCount(
   const [stepsJson, usedCount] = row;
   // The column's type is declared in tables/forms.ts.
   const steps = JSON.parse(stepsJson) as FormStep[];
-  const field = steps.flatMap((step) => step.fields).find(({ id }) => id === fieldId);
+  const field = listFields(steps).find(({ id }) => id === fieldId);
   if (!field) {
     throw new Error(`the form of surveyId=${surveyId} has no fieldId=${fieldId}`);
   }

@@ -115,7 +115,7 @@ export class AttachmentFiles {
     if (!isValid) {
       throw new AppError(
         'invalid_response',
-        `wrong content: attachmentId=${id} variant=${variant}`,
+        `download failed verification: attachmentId=${id} variant=${variant}`,
       );
     }
   }

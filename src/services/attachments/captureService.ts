@@ -7,7 +7,7 @@ import { AppError, logError } from '../../core/errors';
 import { MEGABYTE } from '../../core/limits';
 import {
   type CaptureRequest,
-  isFixContemporary,
+  isFixNearCaptureTime,
   type QueuedPhoto,
   resolveMetadata,
 } from '../../core/photos/capture';
@@ -18,13 +18,14 @@ import {
   updateQueuedPhoto,
 } from '../../database/repositories/photoQueue';
 import type { PickedPhoto } from '../../platform/photos';
+import { assertFreeSpace } from '../freeSpace';
 import { getCurrentTimestamp, type ServiceContext } from '../serviceContext';
 import { requireCapacity } from './draftEdits';
 import { classifyError, getOriginalUri, moveOriginal } from './photoProcessing';
 import type { PhotoQueue } from './photoQueue';
 
 const FIX_TIMEOUT_MS = 8000;
-/** Room for the camera's file, the picker's copy of it and the processed photo. */
+/** Disk space for the camera's file, the picker's copy of it and the processed photo. */
 const MIN_AVAILABLE_BYTES = 30 * MEGABYTE;
 /** Identifies the owner of Android's one pending result among the accounts on this phone. */
 const LAST_REQUEST_KEY = 'lastCaptureRequestId';
@@ -77,16 +78,12 @@ export class CaptureService {
   }
 
   private async assertDeviceReady(source: PhotoSource): Promise<void> {
-    const { photos, fileSystem } = this.context.device;
+    const { photos } = this.context.device;
     const permission = source === 'camera' ? await photos.requestCameraPermission() : 'granted';
     if (permission !== 'granted') {
       throw new AppError(`camera_permission_${permission}`, `camera permission=${permission}`);
     }
-    const availableBytes = await fileSystem.getAvailableBytes();
-    if (availableBytes !== null && availableBytes < MIN_AVAILABLE_BYTES) {
-      const detail = `availableBytes=${availableBytes} is below minimum=${MIN_AVAILABLE_BYTES}`;
-      throw new AppError('storage_full', detail);
-    }
+    await assertFreeSpace(this.context, MIN_AVAILABLE_BYTES);
   }
 
   private createRequest(field: FieldReference, source: PhotoSource): CaptureRequest {
@@ -158,7 +155,7 @@ export class CaptureService {
     }
     // Without permission or a signal, the photo keeps the fix from when the camera opened, if any.
     const [, fix] = await attemptAsync(() => locationService.getFreshFix(FIX_TIMEOUT_MS));
-    if (fix && isFixContemporary(request, photo.captureTime, device.clock.getCurrentTime())) {
+    if (fix && isFixNearCaptureTime(request, photo.captureTime, device.clock.getCurrentTime())) {
       await updateQueuedPhoto(database.executor, photo.id, {
         location: { ...fix, source: 'device' },
       });

@@ -59,7 +59,8 @@ async function encodeJpeg(
   const { uri, width, height } = await device.photos
     .encodeJpeg(sourceUri, options)
     .catch((cause: unknown) => {
-      throw new AppError(classifyError(cause, 'photo_undecodable'), 'encoding failed', { cause });
+      const detail = `encodeJpeg failed for sourceUri=${sourceUri}`;
+      throw new AppError(classifyError(cause, 'photo_undecodable'), detail, { cause });
     });
   const content = await device.fileSystem.readBytes(uri);
   await device.fileSystem.deleteFile(uri).catch(logError);

@@ -81,7 +81,8 @@ export class PhotoQueue {
       return;
     }
     if (photo.attemptCount > MAX_ATTEMPT_COUNT) {
-      throw new AppError('photo_not_saved', `attemptCount exceeds maximum=${MAX_ATTEMPT_COUNT}`);
+      const detail = `attemptCount=${photo.attemptCount} exceeds maximum=${MAX_ATTEMPT_COUNT}`;
+      throw new AppError('photo_not_saved', detail);
     }
     const attachment = await writePhotoFiles(this.context, photo);
     await editDraft(this.context, photo.surveyId, async (transaction) => {

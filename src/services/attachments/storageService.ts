@@ -8,6 +8,7 @@ import {
   listQueuedPhotoPaths,
   parseAttachmentId,
 } from '../../core/attachments/paths';
+import { getLayerDirectory } from '../../core/layers/localLayer';
 import { findCaptureRequest, listQueuedPhotos } from '../../database/repositories/photoQueue';
 import {
   clearConfirmedPaths,
@@ -52,7 +53,7 @@ export class StorageService {
       bytesByCategory: {
         photos: sumBytes(photos),
         files: sumBytes(files),
-        layers: sumBytes(await this.listDocuments(`${userDirectory}/layers`)),
+        layers: sumBytes(await this.listDocuments(getLayerDirectory(userDirectory))),
         surveys: await getDatabaseBytes(database.executor),
       },
       reclaimableBytes: sumBytes(this.selectReclaimable(storedFiles, downloads, confirmedPaths)),

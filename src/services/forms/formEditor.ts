@@ -117,7 +117,7 @@ export class FormEditor {
     if (rebasedDraft === null) {
       throw new AppError(
         'form_version_conflict',
-        `name or steps changed under draftId=${draft.id}`,
+        `the server's name or steps differ from the base of draftId=${draft.id}`,
       );
     }
     const { content } = rebasedDraft;

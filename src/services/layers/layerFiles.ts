@@ -2,7 +2,7 @@ import { AppError } from '../../core/errors';
 import { buildLayerIndex } from '../../core/layers/indexBuilder';
 import { encodeIndexFile, readIndexFile } from '../../core/layers/indexFile';
 import type { LayerIndex } from '../../core/layers/layerIndex';
-import type { LayerCopy } from '../../core/layers/localLayer';
+import { getLayerDirectory, type LayerCopy } from '../../core/layers/localLayer';
 import { type FeatureProperties, parseProperties } from '../../core/layers/normalForm';
 import type { DeviceAdapters } from '../../platform/adapters';
 import { runSteppedTask, type TaskOptions } from './runSteppedTask';
@@ -17,7 +17,7 @@ export class LayerFiles {
     private readonly device: Pick<DeviceAdapters, 'fileSystem' | 'cryptography'>,
     userDirectory: string,
   ) {
-    this.directory = `${userDirectory}/layers`;
+    this.directory = getLayerDirectory(userDirectory);
   }
 
   /** Each download has its own path, so it never overwrites the copy that is in use. */
@@ -81,7 +81,7 @@ export class LayerFiles {
     await this.device.fileSystem.deleteFile(this.getUri(localPath + INDEX_SUFFIX));
   }
 
-  /** Deletes what a terminated download or removal left behind. */
+  /** Deletes the files that belong to none of `copyPaths`, as after a terminated download. */
   async deleteOrphans(copyPaths: string[]): Promise<void> {
     const { fileSystem } = this.device;
     const usedPaths = new Set(copyPaths.flatMap((path) => [path, path + INDEX_SUFFIX]));

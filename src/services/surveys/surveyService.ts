@@ -64,7 +64,7 @@ async function assertSubmittable(transaction: Executor, survey: LocalSurvey): Pr
   }
 }
 
-/** The life of a survey on this phone. No method uses the network. */
+/** Creates, edits, submits and deletes local surveys. No method uses the network. */
 export class SurveyService {
   private readonly editorsBySurveyId = new Map<string, DraftEditor>();
 
@@ -176,9 +176,7 @@ export class SurveyService {
       await assertSubmittable(transaction, survey);
       const submittedAt = getCurrentTimestamp(this.context);
       await updateSurveyState(transaction, surveyId, {
-        status: 'submitted',
         submissionId: device.cryptography.createUuid(),
-        rejection: null,
         submittedAt,
         updatedAt: submittedAt,
       });
@@ -212,6 +210,7 @@ export class SurveyService {
     const { device, database, changes } = this.context;
     const filePaths = await this.attachmentServices.listSurveyFilePaths(surveyId);
     await deleteUnsubmittedDraft(database.executor, surveyId);
+    this.editorsBySurveyId.delete(surveyId);
     for (const path of filePaths) {
       // A file that cannot be deleted now is an orphan at the next launch.
       await device.fileSystem.deleteFile(device.fileSystem.getDocumentUri(path)).catch(logError);

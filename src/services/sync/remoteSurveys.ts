@@ -1,5 +1,5 @@
 import type { Survey } from '../../api/types';
-import type { LocalSurvey } from '../../core/surveys/survey';
+import { type LocalSurvey, SITE_STEP_INDEX } from '../../core/surveys/survey';
 import type { Executor } from '../../database/database';
 import {
   type RemoteAttachmentRow,
@@ -17,7 +17,7 @@ function convertSurvey({ attachments, ...survey }: Survey): LocalSurvey {
     syncState: 'uploaded',
     syncError: null,
     isAccuracyConfirmed: true,
-    stepIndex: 0,
+    stepIndex: SITE_STEP_INDEX,
     createdAt: new Date(survey.createdAt).toISOString(),
     updatedAt: new Date(survey.updatedAt).toISOString(),
     submittedAt: new Date(survey.submittedAt).toISOString(),

@@ -1,5 +1,5 @@
 import type { ApiClient } from '../../api/client';
-import { fetchSurveyHistory } from '../../api/submissions';
+import { fetchSurveyHistory } from '../../api/review';
 import { getErrorCode } from '../../core/errors';
 import {
   clearDeliveries,

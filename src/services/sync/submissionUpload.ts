@@ -55,7 +55,7 @@ export class SubmissionUpload {
     const items = await listAttachmentItems(database.executor, this.survey.id);
     const dueItems = items.filter((item) => isAttemptDue(item, device.clock.getCurrentTime()));
     // Bytes in the socket's buffer report no progress, so on a slow link an upload can time out
-    // while they drain. A retry therefore gets the whole link.
+    // while they drain. Retries therefore run with concurrency 1.
     const { interruptedIds } = this.syncStore.getState();
     const isRetry = dueItems.some(({ attachment }) => interruptedIds.includes(attachment.id));
     const concurrency = isRetry ? 1 : MAX_PARALLEL_REQUESTS;
