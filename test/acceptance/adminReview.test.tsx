@@ -113,6 +113,16 @@ describe('a received survey', () => {
     expect(screen.queryByRole('button', { name: 'Reject' })).toBeNull();
   });
 
+  it('flags a photo that was taken far from the site', async () => {
+    const context = await createProjectWithSurveys();
+    const photo = buildAttachment(new Uint8Array(8), { lat: -35.7228, lon: 150.1773 });
+    addResubmission(context, context.survey, { attachments: [photo] });
+
+    await openReceivedSurvey(context);
+
+    expect(screen.getByText('Photo 1 was taken 1.2 km from this site.')).toBeVisible();
+  });
+
   it('cannot be rejected with a blank reason', async () => {
     await openReceivedSurvey(await createProjectWithSurveys());
 

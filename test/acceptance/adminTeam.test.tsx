@@ -48,7 +48,7 @@ describe('Admin home', () => {
     expect(await findButton('Received today: 1')).toBeVisible();
   });
 
-  it('dates its counts after the connection is lost', async () => {
+  it('shows the last update time after the connection is lost', async () => {
     const context = await createTeam();
     await launchAdminHome(context);
     await findButton('Surveys received: 0');

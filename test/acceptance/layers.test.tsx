@@ -142,7 +142,7 @@ describe('the Layers sheet', () => {
   });
 });
 
-it('says so when the budget omits features', async () => {
+it('shows a notice when the budget omits features', async () => {
   await launchOfflineMap({ features: Array(601).fill(buildPoint(SITE_LOCATION)) });
 
   expect(await screen.findByText('Some features not drawn. Zoom in.')).toBeVisible();
@@ -171,6 +171,54 @@ describe('a tapped feature', () => {
 
     expect(await screen.findByDisplayValue('16 Ridge Road')).toBeVisible();
     expect(screen.getByText(/35.71050° S, 150.17780° E/)).toBeVisible();
+  });
+});
+
+describe('Layer downloads', () => {
+  async function launchLayerDownloads({ phone }) {
+    await launchApp(phone);
+    await openTab('Settings');
+    await pressButton(/Layer downloads/);
+  }
+
+  it('downloads a missing layer on Download all', async () => {
+    await launchLayerDownloads(await createLayerContext());
+
+    await pressButton('Download all');
+
+    expect(await screen.findByText('Ready offline')).toBeVisible();
+  });
+
+  it('offers Download again after a cancellation', async () => {
+    const context = await createLayerContext();
+    context.fakeServer.interceptNextRequest(/geojson$/, () => new Promise(() => undefined));
+    await launchLayerDownloads(context);
+    await pressButton('Download Parcels');
+
+    await pressButton('Cancel download of Parcels');
+
+    expect(await screen.findByRole('button', { name: 'Download Parcels' })).toBeVisible();
+  });
+
+  it('removes a copy after confirmation', async () => {
+    const context = await createLayerContext();
+    await context.services.layerService.downloader.downloadLayer(context.layer);
+    await launchLayerDownloads(context);
+
+    await pressButton('Remove Parcels');
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('button', { name: 'Download Parcels' })).toBeVisible();
+  });
+
+  it('shows a message when storage is low', async () => {
+    const context = await createLayerContext();
+    context.phone.fileSystem.availableBytes = 10_000;
+    await launchLayerDownloads(context);
+
+    await pressButton('Download Parcels');
+
+    expect(await screen.findByText(/Not enough storage/)).toBeVisible();
   });
 });
 

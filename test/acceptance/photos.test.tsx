@@ -143,7 +143,7 @@ describe('the viewer of a draft', () => {
     expect(await screen.findByLabelText(/^Photo 2 of .*has a caption/)).toBeVisible();
   });
 
-  it('follows the cover photo to the front', async () => {
+  it('keeps showing the cover photo when it moves to index 0', async () => {
     await launchViewer();
 
     await pressButton('Make cover photo');
@@ -216,20 +216,29 @@ describe('a synced photo', () => {
   });
 });
 
-it('names a photo whose file has disappeared in the reopened draft, and removes it', async () => {
-  const driver = await FieldDriver.createDriver();
-  const { fileSystem } = driver.phone;
-  await fileSystem.deleteFile(fileSystem.getDocumentUri((await driver.addPhoto()).localPath));
-  await driver.syncSurvey();
-  await driver.context.services.surveyService.reopenSurvey(driver.field.surveyId);
-  await launchSurvey(driver);
-  await screen.findByText('Photo 1 is no longer on this phone.');
+describe('a photo whose file has disappeared, in the reopened draft', () => {
+  beforeEach(async () => {
+    const driver = await FieldDriver.createDriver();
+    const { fileSystem } = driver.phone;
+    await fileSystem.deleteFile(fileSystem.getDocumentUri((await driver.addPhoto()).localPath));
+    await driver.syncSurvey();
+    await driver.context.services.surveyService.reopenSurvey(driver.field.surveyId);
+    await launchSurvey(driver);
+  });
 
-  await openPhoto(FIELD, 1);
-  await pressButton('Remove photo');
+  it('is named in a warning', async () => {
+    expect(await screen.findByText('Photo 1 is no longer on this phone.')).toBeVisible();
+  });
 
-  await findStep(3);
-  expect(screen.queryByText(/no longer on this phone/)).not.toBeOnTheScreen();
+  it('can be removed', async () => {
+    await screen.findByText(/no longer on this phone/);
+
+    await openPhoto(FIELD, 1);
+    await pressButton('Remove photo');
+
+    await findStep(3);
+    expect(screen.queryByText(/no longer on this phone/)).not.toBeOnTheScreen();
+  });
 });
 
 describe('a file field', () => {

@@ -6,6 +6,7 @@ import { fillField, pressButton, pressControl } from '../pages/controls';
 import { findSurveyRow, listSiteLabels, openSurvey, openSurveyMenu } from '../pages/surveyListPage';
 import { launchApp } from '../support/launchApp';
 import { createTestContext, signInOnNewPhone } from '../support/testContext';
+import { createRejectedSurvey } from '../sync/syncSteps';
 
 async function uploadColleagueSurvey(context, siteLabel) {
   const colleague = await signInOnNewPhone(context, context.fakeServer.addUser(context.projectId));
@@ -92,6 +93,15 @@ describe('the survey list', () => {
     await pressControl('radio', 'All project');
 
     expect(await findSurveyRow('Colleague site')).toBeVisible();
+  });
+
+  it('shows the reason in the row of a rejected survey', async () => {
+    const context = await createTestContext();
+    const { siteLabel } = await createRejectedSurvey(context);
+
+    await launchApp(context.phone);
+
+    expect(await findSurveyRow(siteLabel)).toHaveTextContent(/Check the roof/);
   });
 
   it('syncs on pull-to-refresh', async () => {

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { Mutex } from 'async-mutex';
 
 import { buildField, buildPhotoField, buildStep } from '../factories/forms';
-import { submitTestSurvey } from '../factories/surveys';
 import { createJpeg } from '../fixtures/images';
 import { fillField, pressButton, pressControl } from '../pages/controls';
 import { addLibraryPhotos } from '../pages/photoField';
@@ -18,17 +17,12 @@ import {
 import { launchApp } from '../support/launchApp';
 import { launchDraft } from '../support/launchDraft';
 import { createTestContext, signInOnNewPhone } from '../support/testContext';
+import { syncTestSurvey } from '../sync/syncSteps';
 
 const SITE_LABEL = '14 Ridge Road';
 
 function launchReview(fields = [buildField()], answers = {}) {
   return launchDraft(fields, { stepIndex: 2, answers });
-}
-
-async function syncTestSurvey(context) {
-  const survey = await submitTestSurvey(context);
-  await context.services.syncService.runSync();
-  return survey;
 }
 
 function listSubmissions({ state }) {
@@ -72,7 +66,7 @@ describe('Review', () => {
     expect(screen.getByText('35.7120° S, 150.1773° E · ±4 m')).toBeVisible();
   });
 
-  it('is one tap away from a step opened with Edit', async () => {
+  it('reopens from a step opened with Edit', async () => {
     await launchReview();
 
     await pressButton('Edit Site');
@@ -138,7 +132,7 @@ describe('a photo that is still processing', () => {
     return finishProcessing;
   }
 
-  it('lets Next through, and disables Submit', async () => {
+  it('disables Submit', async () => {
     await leaveStepDuringProcessing(createJpeg());
 
     expect(screen.getByRole('button', { name: 'Saving 1 photo…' })).toBeDisabled();

@@ -92,14 +92,12 @@ function buildOverview(
   projectId: string,
   todayStartsAt?: string,
 ): ProjectOverview {
-  const forms = [...state.formVersions.values()].flatMap((versions) => versions.slice(-1));
   const layers = [...state.layers.values()].filter(({ layer }) => layer.projectId === projectId);
   return {
     surveyCount: findSurveys(state, projectId, {}).length,
     receivedTodayCount: findSurveys(state, projectId, { receivedFrom: todayStartsAt }).length,
     rejectedCount: findSurveys(state, projectId, { status: 'rejected' }).length,
-    publishedFormCount: forms.filter((form) => form.projectId === projectId && form.published)
-      .length,
+    publishedFormCount: state.listCurrentForms(projectId).filter((form) => form.published).length,
     activeInviteCount: listInvites(state, projectId).filter((invite) => invite.state === 'active')
       .length,
     layerCount: layers.length,

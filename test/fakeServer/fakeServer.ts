@@ -108,12 +108,8 @@ export class FakeServer {
     return invite;
   }
 
-  /** Stores `form` as the next version of the form with its id. */
   publishForm(form: Form): Form {
-    const versions = this.state.formVersions.get(form.id) ?? [];
-    const publishedForm = { ...form, version: versions.length + 1 };
-    this.state.formVersions.set(form.id, [...versions, publishedForm]);
-    return publishedForm;
+    return this.state.addFormVersion(form);
   }
 
   rejectSurvey(surveyId: string, reason: string): void {

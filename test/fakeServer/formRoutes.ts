@@ -40,13 +40,6 @@ function getComparedValues({ name, steps, layerIds, published }: FormBody): unkn
   return [name, steps, new Set(layerIds), published];
 }
 
-function addFormVersion(state: ServerState, form: Omit<Form, 'version' | 'updatedAt'>): Form {
-  const versions = state.formVersions.get(form.id) ?? [];
-  const savedForm = { ...form, version: versions.length + 1, updatedAt: new Date().toISOString() };
-  state.formVersions.set(form.id, [...versions, savedForm]);
-  return savedForm;
-}
-
 export function addFormRoutes(app: Hono, state: ServerState): void {
   addProjectRoutes(app, state);
 
@@ -58,15 +51,15 @@ export function addFormRoutes(app: Hono, state: ServerState): void {
   app.get('/projects/:projectId/forms', (context) => {
     const { projectId } = context.req.param();
     requireMember(state, context, projectId);
-    const currentForms = [...state.formVersions.values()].flatMap((versions) => versions.slice(-1));
-    return context.json(currentForms.filter((form) => form.projectId === projectId));
+    return context.json(state.listCurrentForms(projectId));
   });
 
   app.post('/projects/:projectId/forms', async (context) => {
     const { projectId } = context.req.param();
     requireAdmin(state, context, projectId);
     const body = await readFormBody(state, context, projectId);
-    return context.json(addFormVersion(state, { ...body, id: randomUUID(), projectId }), 201);
+    const form = { ...body, id: randomUUID(), projectId, updatedAt: new Date().toISOString() };
+    return context.json(state.addFormVersion(form), 201);
   });
 
   app.put('/forms/:formId', async (context) => {
@@ -80,7 +73,8 @@ export function addFormRoutes(app: Hono, state: ServerState): void {
     if (expectedVersion !== form.version) {
       throw new ResponseError(409, 'form_version_conflict');
     }
-    return context.json(addFormVersion(state, { ...form, ...body }));
+    const updatedAt = new Date().toISOString();
+    return context.json(state.addFormVersion({ ...form, ...body, updatedAt }));
   });
 
   app.get('/forms/:formId/versions/:version', (context) => {

@@ -39,6 +39,20 @@ export class ServerState {
 
   private lastChangeNumber = 0;
 
+  /** Stores `form` as the next version of the form with its id. */
+  addFormVersion(form: Omit<Form, 'version'>): Form {
+    const versions = this.formVersions.get(form.id) ?? [];
+    const savedForm = { ...form, version: versions.length + 1 };
+    this.formVersions.set(form.id, [...versions, savedForm]);
+    return savedForm;
+  }
+
+  listCurrentForms(projectId: string): Form[] {
+    return [...this.formVersions.values()]
+      .flatMap((versions) => versions.slice(-1))
+      .filter((form) => form.projectId === projectId);
+  }
+
   recordChange(survey: StoredSurvey): void {
     this.lastChangeNumber += 1;
     survey.changeNumber = this.lastChangeNumber;

@@ -121,7 +121,7 @@ describe('a response lost after the commit', () => {
 
 describe('a wrong clock', () => {
   it.each([DAY_MS, -DAY_MS])(
-    'of %i ms does not stop a correction from winning',
+    'of %i ms does not stop a correction from becoming current',
     async (offsetMs) => {
       const context = await createTestContext();
       const { id } = await createRejectedSurvey(context);

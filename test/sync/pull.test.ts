@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit/math';
 
 import { PULL_PAGE_SIZE } from '../../src/api/submissions';
+import { buildField, buildPhotoField, buildStep } from '../factories/forms';
 import { createTestContext, signInOnNewPhone } from '../support/testContext';
 import {
   ATTACHMENT_UPLOAD,
@@ -99,7 +100,16 @@ describe('a pulled survey on an earlier form version', () => {
 });
 
 describe('a failed pull', () => {
-  it('reports its cause and leaves the last sync time unchanged', async () => {
+  it('reports its error code', async () => {
+    const context = await createTestContext();
+    context.fakeServer.failNextRequest({ status: 503, route: SURVEY_PULL });
+
+    await runSync(context);
+
+    expect(context.services.syncService.store.getState().lastErrorCode).toBe('internal_error');
+  });
+
+  it('leaves the last sync time unchanged', async () => {
     const context = await createTestContext();
     const { syncService } = context.services;
     const lastSyncedAt = await syncService.getLastSyncTimestamp();
@@ -108,7 +118,6 @@ describe('a failed pull', () => {
 
     await runSync(context);
 
-    expect(syncService.store.getState().lastErrorCode).toBe('internal_error');
     expect(await syncService.getLastSyncTimestamp()).toBe(lastSyncedAt);
   });
 });
@@ -159,8 +168,9 @@ describe('a rejection', () => {
     });
   });
 
-  it('can be corrected from a new phone that lacks the photos', async () => {
-    const context = await createTestContext();
+  it('can be corrected from a new phone that lacks the required photos', async () => {
+    const steps = [buildStep([buildField(), buildPhotoField({ minCount: 2 })])];
+    const context = await createTestContext({ steps });
     const { id } = await createRejectedSurvey(context, { photoCount: 2 });
     const newPhone = await signInOnNewPhone(context, context.user);
 

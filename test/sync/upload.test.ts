@@ -62,6 +62,20 @@ describe('sending the outbox', () => {
     expect(listWriteMethods(context)).toEqual(['PUT', 'PUT', 'POST', 'PUT', 'POST']);
   });
 
+  it('uploads two attachments at a time', async () => {
+    const context = await createTestContext();
+    await submitTestSurvey(context, { photoCount: 3 });
+    const uploads = [1, 2].map(() => holdNextRequest(context.fakeServer, ATTACHMENT_UPLOAD));
+
+    const run = runSync(context);
+    await waitUntilIdle();
+    const startedCount = countRequests(context.fakeServer, ATTACHMENT_UPLOAD);
+    uploads.forEach((upload) => upload.releaseRequest());
+    await run;
+
+    expect(startedCount).toBe(2);
+  });
+
   it('keeps a survey pending until its last attachment is stored', async () => {
     const context = await createTestContext();
     const { id } = await submitTestSurvey(context, { photoCount: 2 });

@@ -37,7 +37,7 @@ describe('findTappedPart', () => {
     ['PARCEL', moveEast(5e-4)],
     ['FIRE', moveEast(0.01)],
     [undefined, moveEast(0.2)],
-  ])('returns the smallest feature under the finger: %s', (expectedName, tap) => {
+  ])('returns the smallest feature at the tap: %s', (expectedName, tap) => {
     expect(findTappedPart(sources, tap, ZOOM)?.source.name).toBe(expectedName);
   });
 
@@ -48,7 +48,7 @@ describe('findTappedPart', () => {
     expect(findTappedPart([{ index }], SITE, ZOOM)).toBeUndefined();
   });
 
-  it('accepts a near miss of a polygon that is smaller than the finger', () => {
+  it('selects a polygon smaller than the touch radius from just outside it', () => {
     const index = buildTestIndex([FIRE, buildFeature(buildSquare(SITE, 5e-5))]);
 
     expect(findTappedPart([{ index }], moveEast(1.5e-4), ZOOM).partIndex).toBe(1);
@@ -69,7 +69,7 @@ describe('getSitePosition', () => {
     ['a small polygon', PARCEL, SITE],
     ['a large polygon', FIRE, tap],
     ['a line', ROAD, tap],
-  ])('places the survey of %s', (_description, feature, expectedPosition) => {
+  ])('returns the site position for %s', (_description, feature, expectedPosition) => {
     expect(getSitePosition(buildTestIndex([feature]), 0, tap)).toEqual({
       lat: expect.closeTo(expectedPosition.lat, 5),
       lon: expect.closeTo(expectedPosition.lon, 5),

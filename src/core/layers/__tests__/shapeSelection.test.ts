@@ -47,19 +47,19 @@ describe('selectShapes', () => {
     expect(shapes[0].holes.map((hole) => hole.length)).toEqual([5]);
   });
 
-  it('simplifies a polygon that is seen from afar', () => {
+  it('simplifies a polygon at a low zoom', () => {
     const [{ shapes }] = selectShapes([fireIndex], buildViewport(7));
 
     expect(shapes[0].vertices.length).toBeLessThan(100);
   });
 
-  it('spends few vertices on the stretch of a polygon that is out of view', () => {
+  it('simplifies the part of a polygon that is outside the viewport', () => {
     const [{ shapes }] = selectShapes([fireIndex], buildViewport(17, FIRE_EDGE));
 
     expect(shapes[0].vertices.length).toBeLessThan(1000);
   });
 
-  it('fills the same ground in view as the full polygon', () => {
+  it('contains the same viewport positions as the full polygon', () => {
     const probes = range(-40, 40).map((step) => [
       FIRE_EDGE.lon + 3e-4,
       FIRE_EDGE.lat + step * 7e-5,

@@ -3,11 +3,14 @@ import { extentSchema, getExtentInput, projectSchema } from '../projectSchema';
 const EXTENT = [150.125, -35.8, 150.3, -35.6];
 const EXTENT_INPUT = getExtentInput(EXTENT);
 
-it('trims the name, and orders the extent as west, south, east, north', () => {
-  expect(projectSchema.parse({ name: ' Ridge fire ', extent: EXTENT_INPUT })).toEqual({
-    name: 'Ridge fire',
-    extent: EXTENT,
-  });
+it('trims the name', () => {
+  expect(projectSchema.parse({ name: ' Ridge fire ', extent: EXTENT_INPUT }).name).toBe(
+    'Ridge fire',
+  );
+});
+
+it('orders the extent as west, south, east, north', () => {
+  expect(extentSchema.parse(EXTENT_INPUT)).toEqual(EXTENT);
 });
 
 it.each([

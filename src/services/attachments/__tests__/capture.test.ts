@@ -53,6 +53,12 @@ describe('the stored photo', () => {
     expect(photo).toMatchObject({ width: 2048, height: 8 });
   });
 
+  it('is not upscaled', async () => {
+    const photo = await driver.addPhoto('library', {}, createJpeg({ width: 64, height: 48 }));
+
+    expect(photo).toMatchObject({ width: 64, height: 48 });
+  });
+
   it('is, with its thumbnail, all that processing leaves on disk', async () => {
     const { localPath, thumbnailPath } = await driver.addPhoto();
 
@@ -147,7 +153,7 @@ describe('a library selection', () => {
     expect(attachments.map(({ width }) => width)).toEqual([16, 32, 48]);
   });
 
-  it('is cut to the remaining count', async () => {
+  it('is truncated to the remaining count', async () => {
     await driver.addPhoto();
     selectPhotos([16, 32, 48]);
 

@@ -142,7 +142,7 @@ describe('when the app is terminated while it decodes a photo', () => {
     expect(attachments.map(({ width }) => width)).toEqual([16, 32, 48]);
   });
 
-  it('sets the photo aside after three terminations', async () => {
+  it('marks the photo as failed after three terminations', async () => {
     await driver.restartApp().then(flushPromises);
     await driver.restartApp().then(flushPromises);
     encodeJpeg.mockRestore();

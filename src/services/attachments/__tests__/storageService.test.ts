@@ -35,7 +35,7 @@ describe('freeUpSpace', () => {
     expect(driver.listFileUris()).toEqual([expect.stringContaining(photo.thumbnailPath)]);
   });
 
-  it('frees the byte count that it announced', async () => {
+  it('frees exactly reclaimableBytes', async () => {
     await driver.syncSurvey();
     const { reclaimableBytes } = await driver.services.storageService.getStorageUsage();
 

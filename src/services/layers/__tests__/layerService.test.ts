@@ -78,7 +78,7 @@ describe('downloading a layer', () => {
     expect(context.fakeServer.requestLog).not.toContainEqual(expect.stringMatching(FILE_ROUTE));
   });
 
-  it('leaves nothing behind when it is cancelled', async () => {
+  it('leaves no file or download state when it is cancelled', async () => {
     const context = await createLayerContext();
     context.fakeServer.interceptNextRequest(FILE_ROUTE, (processRequest) => {
       context.services.layerService.downloader.cancelDownload(context.layer.id);
