@@ -1,10 +1,14 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+
+const MAX_WIDTH = 400;
+const WIDTH_FRACTION = 0.88;
+const MAX_HEIGHT_FRACTION = 0.85;
 
 interface ConfirmDialogProps {
   title: string;
@@ -31,10 +35,18 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper applies `width` to an outer view and maximums to an inner one, so a percentage
+  // maximum would resolve against the dialog's own size.
+  const size = {
+    width: Math.min(width * WIDTH_FRACTION, MAX_WIDTH),
+    maxHeight: height * MAX_HEIGHT_FRACTION,
+  };
+
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, size]}>
         <ScrollView
           role="alertdialog"
           aria-label={title}
@@ -62,14 +74,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    marginHorizontal: 0,
-    borderRadius: radius.sheet,
-  },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: radius.sheet },
   scrollView: { marginTop: 0 },
   content: { gap: spacing.md, padding: spacing.xxl },
   confirmButton: { marginTop: spacing.sm },

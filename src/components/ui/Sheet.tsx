@@ -15,7 +15,10 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** Rendered in a portal, outside the screen's own context providers. */
+  /**
+   * Rendered in a portal, outside the screen's own context providers and one commit late. Keep an
+   * input's text in a child component: a stale `value` reverts the native text and moves the caret.
+   */
   children: ReactNode;
 }
 
@@ -27,8 +30,11 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 
   useBackHandler(onClose);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // The library leaves the portal on screen if the modal unmounts before it starts to animate.
+    return () => modal?.dismiss();
   }, []);
 
   function handleDismiss(): void {

@@ -15,12 +15,7 @@ interface PasteOptionsSheetProps {
   onClose: () => void;
 }
 
-/** Shows how a pasted list will be split before it is added to `options`. */
-export function PasteOptionsSheet({
-  options,
-  onChange,
-  onClose,
-}: PasteOptionsSheetProps): ReactElement {
+function PasteOptionsForm({ options, onChange, onClose }: PasteOptionsSheetProps): ReactElement {
   const styles = useStyles();
   const [text, setText] = useState('');
   const pastedOptions = parseOptionList(text);
@@ -30,11 +25,7 @@ export function PasteOptionsSheet({
   const isEmpty = pastedOptions.length === 0;
 
   return (
-    <Sheet
-      title="Paste a list"
-      subtitle="From a document, spreadsheet or message"
-      onClose={onClose}
-    >
+    <>
       <TextField
         label="Your list"
         hint="One option a line, or separated by commas. Bullets, numbering and repeats are removed."
@@ -69,6 +60,19 @@ export function PasteOptionsSheet({
           onChange(mergedOptions);
         }}
       />
+    </>
+  );
+}
+
+/** Shows how a pasted list will be split before it is added to `options`. */
+export function PasteOptionsSheet(props: PasteOptionsSheetProps): ReactElement {
+  return (
+    <Sheet
+      title="Paste a list"
+      subtitle="From a document, spreadsheet or message"
+      onClose={props.onClose}
+    >
+      <PasteOptionsForm {...props} />
     </Sheet>
   );
 }

@@ -50,12 +50,11 @@ function ReadingNotice({ reading }: ReadingNoticeProps): ReactElement {
   }
 }
 
-interface CoordinatesSheetProps {
+interface CoordinatesFormProps {
   onConfirm: (coordinates: Coordinates) => void;
-  onClose: () => void;
 }
 
-export function CoordinatesSheet({ onConfirm, onClose }: CoordinatesSheetProps): ReactElement {
+function CoordinatesForm({ onConfirm }: CoordinatesFormProps): ReactElement {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const reading = readCoordinateInput(text, useActiveProject().extent);
@@ -75,7 +74,7 @@ export function CoordinatesSheet({ onConfirm, onClose }: CoordinatesSheetProps):
   }
 
   return (
-    <Sheet title="Type coordinates" onClose={onClose}>
+    <>
       <TextField
         label="Latitude and longitude"
         hint="Decimal, degrees and minutes, or a map link."
@@ -94,6 +93,18 @@ export function CoordinatesSheet({ onConfirm, onClose }: CoordinatesSheetProps):
         label={BUTTON_LABELS[reading.kind] ?? 'Use these coordinates'}
         onPress={handleConfirm}
       />
+    </>
+  );
+}
+
+interface CoordinatesSheetProps extends CoordinatesFormProps {
+  onClose: () => void;
+}
+
+export function CoordinatesSheet({ onConfirm, onClose }: CoordinatesSheetProps): ReactElement {
+  return (
+    <Sheet title="Type coordinates" onClose={onClose}>
+      <CoordinatesForm onConfirm={onConfirm} />
     </Sheet>
   );
 }
