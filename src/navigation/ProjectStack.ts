@@ -14,7 +14,8 @@ import { wizardScreens } from './groups/wizardScreens';
 import { projectTabs } from './projectTabs';
 
 const navigator = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // By default, iOS 26 goes back on a swipe from anywhere, which competes with panning a map.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: {
     Tabs: projectTabs,
     ...wizardScreens,

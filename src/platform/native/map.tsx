@@ -11,6 +11,7 @@ import { Platform, StyleSheet } from 'react-native';
 import NativeMapView, {
   type Camera as NativeCamera,
   type LatLng,
+  type MapPressEvent,
   type MapType,
   PROVIDER_GOOGLE,
   type Region,
@@ -66,9 +67,15 @@ function MapView({ ref, ...props }: MapViewProps): ReactElement {
     }
   }
 
-  function handlePress({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
-    const { latitude, longitude } = nativeEvent.coordinate;
+  function reportPress({ latitude, longitude }: LatLng): void {
     props.onPress?.({ lat: latitude, lon: longitude });
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    // A marker's press event bubbles to the map on both platforms.
+    if (nativeEvent.action !== 'marker-press') {
+      reportPress(nativeEvent.coordinate);
+    }
   }
 
   return (
@@ -93,7 +100,7 @@ function MapView({ ref, ...props }: MapViewProps): ReactElement {
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
-      onPoiClick={handlePress}
+      onPoiClick={({ nativeEvent }) => reportPress(nativeEvent.coordinate)}
       onMarkerPress={({ nativeEvent }) => props.onPinPress?.(nativeEvent.id)}
     >
       {props.overlays.map(({ id, shapes, style }) => (

@@ -75,6 +75,8 @@ export const PinMarker = memo(function PinMarker(pin: MapPin): ReactElement {
     // A tracked custom view is redrawn to a bitmap continuously.
     <Marker {...markerProps} anchor={{ x: 0.5, y: 0.5 }} tracksViewChanges={!isLaidOut}>
       <View
+        // View flattening would make the text a second child of the native marker.
+        collapsable={false}
         style={[styles.badge, { backgroundColor: pin.color }]}
         onLayout={() => setIsLaidOut(true)}
       >
