@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { ShowToastContext, type Toast } from '../../hooks/useToast';
+import { announceToVoiceOver } from '../../platform/voiceOver';
 import { contentColumn, radius, spacing } from '../../theme';
 
 const TOAST_DURATION_MS = 6000;
@@ -18,6 +19,7 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<(Toast & { sequenceNumber: number }) | null>(null);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const showToast = useCallback((nextToast: Toast) => {
+    announceToVoiceOver(nextToast.message);
     setToast((current) => ({ ...nextToast, sequenceNumber: (current?.sequenceNumber ?? 0) + 1 }));
   }, []);
 

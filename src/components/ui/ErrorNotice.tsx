@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { getErrorMessage } from '../../core/errorMessages';
+import { announceToVoiceOver } from '../../platform/voiceOver';
 import { Notice } from './Notice';
 
 interface ErrorNoticeProps {
@@ -9,5 +10,11 @@ interface ErrorNoticeProps {
 
 /** The failure of a save, shown beside the form that it belongs to. */
 export function ErrorNotice({ error }: ErrorNoticeProps): ReactElement | null {
+  useEffect(() => {
+    if (error) {
+      announceToVoiceOver(getErrorMessage(error));
+    }
+  }, [error]);
+
   return error && <Notice tone="error" message={getErrorMessage(error)} />;
 }
