@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import { StateScreen } from '../../components/layout';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  // An error in the first screen's render prevents SessionRoot from hiding the splash screen.
+  useEffect(() => hideSplashScreen(), []);
+
   return (
     <StateScreen
       icon="alert-circle-outline"

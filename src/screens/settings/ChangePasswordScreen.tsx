@@ -21,7 +21,10 @@ export function ChangePasswordScreen(): ReactElement {
     mutationFn: (values: PasswordChange) => changePassword(api, values),
     onSuccess() {
       showToast({ message: 'Your password has been changed.' });
-      navigation.goBack();
+      // A slow request can finish after the user has left.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
   const { control, setFocus, submitForm } = useValidatedForm({

@@ -27,9 +27,16 @@ export function useExportDownload(): ExportDownload {
         cancelSignal: createCancelSignal(),
       }),
   });
+  const share = useMutation({
+    mutationFn: (file: ExportedFile) => exportService.shareFile(file),
+    onError: showError,
+  });
 
   function shareFile(file: ExportedFile): void {
-    exportService.shareFile(file).catch(showError);
+    // Android rejects a second call while the share sheet is open.
+    if (!share.isPending) {
+      share.mutate(file);
+    }
   }
 
   function startExport(request: ExportRequest): void {

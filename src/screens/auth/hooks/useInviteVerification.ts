@@ -15,7 +15,12 @@ export function useInviteVerification(): UseMutationResult<
   const navigation = useNavigation();
   return useMutation({
     mutationFn: ({ code }) => verifyInvite(anonymousApi, code),
-    onSuccess: (invite) => navigation.navigate('RedeemInvite', invite),
+    onSuccess(invite) {
+      // A slow request can finish after the user has left.
+      if (navigation.isFocused()) {
+        navigation.navigate('RedeemInvite', invite);
+      }
+    },
     onError: playErrorHaptic,
   });
 }

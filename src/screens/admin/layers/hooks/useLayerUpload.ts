@@ -46,10 +46,20 @@ export function useLayerUpload({ sendFile, onSuccess }: LayerUploadOptions): Lay
     onSettled: (_layer, _error, { uri }) => fileSystem.deleteFile(uri).catch(logError),
   });
 
-  async function pickAndUpload(): Promise<void> {
-    const [document] = await documentPicker.pickDocuments({ allowsMultiple: false });
-    if (document) {
-      upload.mutate(document, { onSuccess });
+  const selection = useMutation({
+    mutationFn: () => documentPicker.pickDocuments({ allowsMultiple: false }),
+    onSuccess([document]) {
+      if (document) {
+        upload.mutate(document, { onSuccess });
+      }
+    },
+    onError: showError,
+  });
+
+  function chooseFile(): void {
+    // The picker rejects a second call while it is open.
+    if (!selection.isPending) {
+      selection.mutate();
     }
   }
 
@@ -58,7 +68,7 @@ export function useLayerUpload({ sendFile, onSuccess }: LayerUploadOptions): Lay
     isUploading: upload.isPending,
     error: upload.error,
     fractionStore,
-    chooseFile: () => void pickAndUpload().catch(showError),
+    chooseFile,
     dismissUpload() {
       cancelOperation();
       upload.reset();
