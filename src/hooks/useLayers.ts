@@ -48,8 +48,8 @@ export function useOpenCopies(layers: LocalLayer[]): OpenCopies {
     })),
     combine: (results) => ({
       openCopies: results.flatMap((result) => result.data ?? []),
-      unopenedLayers: copies.flatMap(({ layerId }, position) => {
-        const result = results[position];
+      unopenedLayers: copies.flatMap(({ layerId }, copyIndex) => {
+        const result = results[copyIndex];
         return result?.data ? [] : { layerId, hasFailed: Boolean(result?.isError) };
       }),
     }),

@@ -20,14 +20,14 @@ export function LayerMap({
   ...canvasProps
 }: LayerMapProps): ReactElement {
   const { overlays, incompleteLayers } = useLayerOverlays(layers, canvasProps.camera.viewport);
-  const isStill = canvasProps.stillHeight !== undefined;
+  const isStatic = canvasProps.staticHeight !== undefined;
   const hasOmissions = incompleteLayers.some(({ reason }) => reason !== 'loading');
 
   return (
     <MapCanvas {...canvasProps} overlays={[...overlays, ...otherOverlays]}>
-      <View style={[styles.notices, isStill && styles.chip]}>
-        {!isStill && <IncompleteLayersNotice layers={incompleteLayers} />}
-        {isStill && hasOmissions && <StatusChip tone="warning" label="Some features not drawn" />}
+      <View style={[styles.notices, isStatic && styles.chip]}>
+        {!isStatic && <IncompleteLayersNotice layers={incompleteLayers} />}
+        {isStatic && hasOmissions && <StatusChip tone="warning" label="Some features not drawn" />}
       </View>
       {children}
     </MapCanvas>

@@ -15,8 +15,8 @@ type ContentProps = Omit<
 
 interface MapCanvasProps extends Partial<ContentProps> {
   camera: MapCamera;
-  /** Makes a still map of this height. Without it, the map is interactive and fills its parent. */
-  stillHeight?: number;
+  /** Makes a static map of this height. Without it, the map is interactive and fills its parent. */
+  staticHeight?: number;
   /** Drawn over the map. */
   children?: ReactNode;
 }
@@ -24,7 +24,7 @@ interface MapCanvasProps extends Partial<ContentProps> {
 /** The base of every map in the app. */
 export function MapCanvas({
   camera: { viewport, mapRef, handleLayout, handleBoundsChange },
-  stillHeight,
+  staticHeight,
   baseMap = 'standard',
   showsUserLocation = false,
   overlays = [],
@@ -36,8 +36,8 @@ export function MapCanvas({
   const { map } = useViewAdapters();
   // Android restores a reattached map's polygons with their first colours, so it is remounted.
   const isFocused = useIsFocused();
-  const isInteractive = stillHeight === undefined;
-  const sizeStyle = isInteractive ? styles.filling : [styles.still, { height: stillHeight }];
+  const isInteractive = staticHeight === undefined;
+  const sizeStyle = isInteractive ? styles.filling : [styles.static, { height: staticHeight }];
 
   if (!map.isAvailable()) {
     return (
@@ -72,7 +72,7 @@ export function MapCanvas({
 const useStyles = createStyles((palette) => ({
   canvas: { overflow: 'hidden', backgroundColor: palette.mutedSurface },
   filling: { flex: 1 },
-  still: { pointerEvents: 'none' },
+  static: { pointerEvents: 'none' },
   unavailable: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   message: { paddingHorizontal: spacing.lg, textAlign: 'center' },
 }));

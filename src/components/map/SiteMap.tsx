@@ -5,7 +5,7 @@ import type { Coordinates } from '../../core/geometry/coordinates';
 import type { LocalSurveyStatus } from '../../core/surveys/survey';
 import { useLayers } from '../../hooks/useLayers';
 import { getPinColor } from './pinColor';
-import { StillMap } from './StillMap';
+import { StaticMap } from './StaticMap';
 
 interface SiteMapProps {
   location: Coordinates;
@@ -13,10 +13,10 @@ interface SiteMapProps {
   height: number;
 }
 
-/** A still map of one survey's site. */
+/** A static map of one survey's site. */
 export function SiteMap({ location, status, height }: SiteMapProps): ReactElement {
   const layers = useLayers().data;
   const { lat, lon } = location;
   const pin = { id: 'site', lat, lon, color: getPinColor(status), accessibilityLabel: 'Site pin' };
-  return <StillMap bounds={getBounds([location])} height={height} layers={layers} pins={[pin]} />;
+  return <StaticMap bounds={getBounds([location])} height={height} layers={layers} pins={[pin]} />;
 }

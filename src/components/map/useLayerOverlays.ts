@@ -29,7 +29,7 @@ export function useLayerOverlays(layers: LocalLayer[], viewport: Viewport | null
   const selectionsByLayerId = useMemo(() => {
     const indexes = openCopies.map(({ index }) => index);
     const selections = viewport ? selectShapes(indexes, viewport) : [];
-    return new Map(openCopies.map(({ layerId }, position) => [layerId, selections[position]]));
+    return new Map(openCopies.map(({ layerId }, copyIndex) => [layerId, selections[copyIndex]]));
   }, [openCopies, viewport]);
 
   const result: LayerOverlays = { overlays: [], incompleteLayers: [] };

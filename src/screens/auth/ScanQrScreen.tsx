@@ -4,7 +4,7 @@ import { ThemeProvider } from 'react-native-paper';
 
 import { Screen, ScreenBody, StackHeader } from '../../components/layout';
 import { StateMessage } from '../../components/ui';
-import { openSystemSettings } from '../../platform/systemSettings';
+import { OPEN_SETTINGS_ACTION } from '../../platform/systemSettings';
 import { darkTheme } from '../../theme';
 import { InviteScanner } from './components/InviteScanner';
 import { useCameraPermission } from './hooks/useCameraPermission';
@@ -43,7 +43,7 @@ export function ScanQrScreen(): ReactElement {
     },
     blocked: {
       ...PERMISSION_TEXT,
-      secondaryAction: { label: 'Open Settings', onPress: openSystemSettings },
+      secondaryAction: OPEN_SETTINGS_ACTION,
     },
     failed: {
       title: 'The camera didn’t start',

@@ -11,16 +11,16 @@ interface FailureAdvice {
   remedy?: 'reopen' | 'rejoin';
 }
 
-const NO_ANSWER = { reason: `The server did not answer after ${MAX_ATTEMPT_COUNT} tries.` };
-const SERVER_FAULT = { reason: `The server couldn’t save it after ${MAX_ATTEMPT_COUNT} tries.` };
+const NO_RESPONSE = { reason: `The server did not answer after ${MAX_ATTEMPT_COUNT} tries.` };
+const SERVER_ERROR = { reason: `The server couldn’t save it after ${MAX_ATTEMPT_COUNT} tries.` };
 
 const ADVICE_BY_CODE: Partial<Record<AppErrorCode, FailureAdvice>> = {
-  no_connection: NO_ANSWER,
-  timeout: NO_ANSWER,
-  body_timeout: NO_ANSWER,
-  internal_error: SERVER_FAULT,
-  database_unavailable: SERVER_FAULT,
-  storage_unavailable: SERVER_FAULT,
+  no_connection: NO_RESPONSE,
+  timeout: NO_RESPONSE,
+  body_timeout: NO_RESPONSE,
+  internal_error: SERVER_ERROR,
+  database_unavailable: SERVER_ERROR,
+  storage_unavailable: SERVER_ERROR,
   invalid_response: { reason: getMessageForCode('invalid_response') },
   storage_full: { reason: getMessageForCode('storage_full') },
   file_missing: {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MapCard } from '../../../components/map/MapCard';
 import { createExtentOverlay } from '../../../components/map/overlayStyle';
-import { StillMap } from '../../../components/map/StillMap';
+import { StaticMap } from '../../../components/map/StaticMap';
 import { AppText, Button, Notice } from '../../../components/ui';
 import { formatBytes, formatCount } from '../../../core/formatting/quantities';
 import type { LocalLayer } from '../../../core/layers/localLayer';
@@ -43,7 +43,7 @@ export function DownloadSummaryCard({ layers }: DownloadSummaryCardProps): React
   return (
     <MapCard
       map={
-        <StillMap
+        <StaticMap
           bounds={extent}
           height={MAP_HEIGHT}
           layers={layers}

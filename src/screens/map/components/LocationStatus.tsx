@@ -7,14 +7,13 @@ import { formatAccuracy } from '../../../core/formatting/locations';
 import { hasAcceptedAccuracy } from '../../../core/surveys/surveyValidation';
 import { useAppServices } from '../../../hooks/useServices';
 import { useErrorToast } from '../../../hooks/useToast';
-import { openSystemSettings } from '../../../platform/systemSettings';
+import { OPEN_SETTINGS_ACTION } from '../../../platform/systemSettings';
 import type { LocationState } from '../../../stores/locationStore';
 import { MapChip } from './MapChip';
 
 type LocationProblem = 'denied' | 'blocked' | 'services_off' | 'approximate';
 
 const DENIED_MESSAGE = 'Banksia can’t use your location, so the map shows the project area.';
-const SETTINGS_ACTION = { label: 'Open Settings', onPress: openSystemSettings };
 
 function getLocationProblem({ status, permission }: LocationState): LocationProblem | null {
   if (status === 'permission_denied') {
@@ -59,11 +58,11 @@ export function LocationBanner(): ReactElement | null {
         onPress: () => void locationService.requestPermission().catch(showError),
       },
     },
-    blocked: { message: DENIED_MESSAGE, action: SETTINGS_ACTION },
+    blocked: { message: DENIED_MESSAGE, action: OPEN_SETTINGS_ACTION },
     services_off: { message: 'Location is turned off. Turn it on in your phone’s settings.' },
     approximate: {
       message: 'Precise location is off, so your position can be out by a few kilometres.',
-      action: SETTINGS_ACTION,
+      action: OPEN_SETTINGS_ACTION,
     },
   };
   return (

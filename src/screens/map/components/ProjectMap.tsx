@@ -17,7 +17,7 @@ import { useSurveySites } from '../hooks/useSurveySites';
 import { FeatureSheet } from './FeatureSheet';
 import { LayersSheet } from './LayersSheet';
 import { MapControls } from './MapControls';
-import { MapKey } from './MapKey';
+import { MapLegend } from './MapLegend';
 import { OverlappingSurveysSheet } from './OverlappingSurveysSheet';
 
 export function ProjectMap(): ReactElement {
@@ -62,7 +62,7 @@ export function ProjectMap(): ReactElement {
         onPress={handleMapPress}
         onPinPress={surveyPins.handlePinPress}
       >
-        {viewport && <MapKey camera={viewport} />}
+        {viewport && <MapLegend camera={viewport} />}
         <MapControls onOpenLayers={handleOpenLayers} onRecenter={recenterMap}>
           <IncompleteLayersNotice layers={incompleteLayers} />
           {failedQuery && (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type Action, Notice } from '../../../components/ui';
 import { getErrorMessage } from '../../../core/errorMessages';
 import { type AppErrorCode, getErrorCode } from '../../../core/errors';
-import { openSystemSettings } from '../../../platform/systemSettings';
+import { OPEN_SETTINGS_ACTION } from '../../../platform/systemSettings';
 
 interface CaptureErrorNoticeProps {
   error: Error;
@@ -18,7 +18,7 @@ export function CaptureErrorNotice({
 }: CaptureErrorNoticeProps): ReactElement {
   const permissionActions: Partial<Record<AppErrorCode, Action>> = {
     camera_permission_denied: { label: 'Allow camera', onPress: onOpenCamera },
-    camera_permission_blocked: { label: 'Open Settings', onPress: openSystemSettings },
+    camera_permission_blocked: OPEN_SETTINGS_ACTION,
   };
   const action = permissionActions[getErrorCode(error)];
   return (

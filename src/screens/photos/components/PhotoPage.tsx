@@ -11,7 +11,7 @@ interface PhotoPageProps {
   containerSize: ImageSize;
 }
 
-/** One photo in the pager. Its thumbnail stands in until the full image is on this phone. */
+/** One photo in the pager. Its thumbnail is the placeholder until the full image is stored. */
 export function PhotoPage({ photo, containerSize }: PhotoPageProps): ReactElement {
   const { data: fullUri } = usePhotoUri(photo, 'full');
   const { data: thumbnailUri } = usePhotoUri(photo, 'thumbnail');

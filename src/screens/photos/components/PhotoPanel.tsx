@@ -16,7 +16,7 @@ interface PhotoPanelProps {
   siteLocation: Location | null;
 }
 
-/** The caption and details. The details give way to the keyboard, so the photo stays in view. */
+/** The caption and details. The details are hidden during editing, so the photo stays in view. */
 export function PhotoPanel({ photo, editablePhoto, siteLocation }: PhotoPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

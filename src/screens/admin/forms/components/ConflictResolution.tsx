@@ -16,7 +16,7 @@ interface ConflictResolutionProps {
   onDiscardEdits: () => void;
 }
 
-/** Tells the admin that someone else saved the form first, and offers the ways forward. */
+/** Tells the admin that someone else saved the form first, and offers the resolutions. */
 export function ConflictResolution({
   savedForm: { name, steps, version, updatedAt },
   isSheetOpen,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MapButton } from '../../../../components/map/MapButton';
 import { MapCard } from '../../../../components/map/MapCard';
 import { createExtentOverlay } from '../../../../components/map/overlayStyle';
-import { StillMap } from '../../../../components/map/StillMap';
+import { StaticMap } from '../../../../components/map/StaticMap';
 import { AppText, Notice } from '../../../../components/ui';
 import { formatDayAndTime } from '../../../../core/formatting/dates';
 import { formatBytes, formatCount } from '../../../../core/formatting/quantities';
@@ -36,7 +36,7 @@ export function LayerFileCard({ layer, children }: LayerFileCardProps): ReactEle
 
   const map = (
     <>
-      <StillMap
+      <StaticMap
         bounds={layer.bbox}
         height={MAP_HEIGHT}
         layers={hasPreview ? [{ ...layer, ...PREVIEW_DISPLAY }] : []}

@@ -18,7 +18,7 @@ interface LayerUploadStatusProps {
   upload: LayerUpload;
 }
 
-/** The progress of an upload, or the cause and cure of its failure. */
+/** The progress of an upload, or its error. */
 export function LayerUploadStatus({ upload }: LayerUploadStatusProps): ReactElement | null {
   const { fileName = '', isUploading, error, chooseFile, dismissUpload } = upload;
   const fraction = useStore(upload.fractionStore);

@@ -10,10 +10,8 @@ import { getDistanceM } from '../../../../core/geometry/coordinates';
 import { hasAcceptedAccuracy } from '../../../../core/surveys/surveyValidation';
 import { useAppServices } from '../../../../hooks/useServices';
 import { useErrorToast } from '../../../../hooks/useToast';
-import { openSystemSettings } from '../../../../platform/systemSettings';
+import { OPEN_SETTINGS_ACTION } from '../../../../platform/systemSettings';
 import { type ColorName, createStyles, radius, spacing } from '../../../../theme';
-
-const SETTINGS_ACTION = { label: 'Open Settings', onPress: openSystemSettings };
 
 function describeFix(fix: Location, savedLocation: Location | null): string {
   const accuracy = fix.accuracyM === null ? 'of unknown accuracy' : formatAccuracy(fix.accuracyM);
@@ -66,7 +64,7 @@ export function GpsStatus({ savedLocation }: GpsStatusProps): ReactElement {
         icon="crosshairs-off"
         title="Banksia can’t use your location"
         message="Allow it, or set the position by hand."
-        action={permission === 'blocked' ? SETTINGS_ACTION : requestAction}
+        action={permission === 'blocked' ? OPEN_SETTINGS_ACTION : requestAction}
       />
     );
   }
@@ -87,7 +85,7 @@ export function GpsStatus({ savedLocation }: GpsStatusProps): ReactElement {
         icon="crosshairs-question"
         title="Precise location is off"
         message="Your position can be out by a few kilometres until you turn it on."
-        action={SETTINGS_ACTION}
+        action={OPEN_SETTINGS_ACTION}
       />
     );
   }

@@ -5,7 +5,7 @@ import { fitCamera } from '../../core/map/camera';
 import { LayerMap } from './LayerMap';
 import { DEFAULT_PADDING, useMapCamera } from './useMapCamera';
 
-interface StillMapProps extends Pick<
+interface StaticMapProps extends Pick<
   ComponentProps<typeof LayerMap>,
   'layers' | 'overlays' | 'pins'
 > {
@@ -14,7 +14,7 @@ interface StillMapProps extends Pick<
 }
 
 /** A map that follows `bounds` and ignores gestures. */
-export function StillMap({ bounds, height, ...content }: StillMapProps): ReactElement {
+export function StaticMap({ bounds, height, ...content }: StaticMapProps): ReactElement {
   const camera = useMapCamera(bounds);
   const boundsKey = bounds.join();
   const width = camera.viewport?.width;
@@ -25,5 +25,5 @@ export function StillMap({ bounds, height, ...content }: StillMapProps): ReactEl
   });
   useEffect(() => followBounds(), [boundsKey, width]);
 
-  return <LayerMap {...content} camera={camera} stillHeight={height} />;
+  return <LayerMap {...content} camera={camera} staticHeight={height} />;
 }

@@ -15,12 +15,12 @@ import {
   spacing,
 } from '../../../theme';
 
-interface MapKeyProps {
+interface MapLegendProps {
   camera: Camera;
 }
 
 /** The pin legend and the scale bar. The bottom left corner stays clear for Google's logo. */
-export function MapKey({ camera }: MapKeyProps): ReactElement {
+export function MapLegend({ camera }: MapLegendProps): ReactElement {
   const styles = useStyles();
   const scaleBar = getScaleBar(getMetresPerPoint(camera));
   return (
