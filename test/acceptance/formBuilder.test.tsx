@@ -79,6 +79,23 @@ describe('building a form', () => {
     ]);
   });
 
+  it('publishes reordered steps', async () => {
+    const context = await launchWithEditedForm();
+    await pressButton('Menu for step 2');
+    await pressButton(/Duplicate step/);
+
+    await pressButton('Menu for step 2');
+    await pressButton(/Reorder steps/);
+    await pressButton('Move Damage down');
+    await pressButton('Keep this order');
+    await publishForm();
+
+    expect(listServerForms(context)[0].steps).toMatchObject([
+      { title: 'Damage (copy)' },
+      { title: 'Damage' },
+    ]);
+  });
+
   it('deletes a field after a confirmation', async () => {
     await launchWithEditedForm();
     await pressButton('Menu for field Notes');

@@ -150,6 +150,16 @@ describe('QR scanning', () => {
   });
 });
 
+describe('Sign in', () => {
+  it('says how to get a forgotten password reset', async () => {
+    await launchFreshInstall();
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText(/Ask your coordinator to have it reset/)).toBeVisible();
+  });
+});
+
 describe('registration', () => {
   it('refuses a password of 9 characters', async () => {
     await launchFreshInstall();

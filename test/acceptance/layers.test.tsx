@@ -115,6 +115,15 @@ describe('the Layers sheet', () => {
     expect(await screen.findByText('40%')).toBeVisible();
   });
 
+  it('keeps a layer hidden after a restart', async () => {
+    const context = await launchOfflineMap();
+    await pressControl('switch', 'Show Parcels');
+
+    await launchLayersSheet(context);
+
+    expect(await screen.findByRole('switch', { name: 'Show Parcels' })).not.toBeChecked();
+  });
+
   it('updates the distance when the user walks inside a polygon', async () => {
     const { phone } = await launchOfflineMap();
 
