@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { inviteCodes } from '../dev/accounts.json';
-import { PDF_BYTES } from '../test/fixtures/images';
-import { addLibraryPhotos, addPdfFile } from './pages/photoField';
+import { createJpeg, PDF_BYTES } from '../test/fixtures/images';
+import { addLibraryPhotos, addPdfFile, addPhotoFiles, createJpegFile } from './pages/photoField';
 import { WizardPage } from './pages/wizardPage';
 import { expect, test } from './support/fixtures';
 
@@ -46,4 +46,25 @@ test('a survey submitted offline reaches the server with its files', async ({
   expect(firstPhoto.indexOf(JPEG_SIGNATURE)).toBe(0);
   expect(secondPhoto.indexOf(JPEG_SIGNATURE)).toBe(0);
   expect(pdf).toEqual(Buffer.from(PDF_BYTES));
+});
+
+test('ten sites surveyed in a row offline all sync', async ({ app, page }) => {
+  const wizard = new WizardPage(app);
+  await app.registerWithInvite(inviteCodes.valid);
+  await app.setOffline(true);
+  await wizard.startSurvey();
+
+  for (let siteNumber = 1; siteNumber <= 10; siteNumber += 1) {
+    await wizard.answerRapidAssessment(`${siteNumber} Gully Road`);
+    await addPhotoFiles(app, 'Main building', [createJpeg(), createJpeg()].map(createJpegFile));
+    await wizard.pressNext();
+    await wizard.pressNext();
+    await app.pressButton('Submit');
+    await app.pressButton('Start next survey');
+  }
+  await wizard.closeWizard();
+  await app.getText('Offline · 10 surveys waiting to upload').waitFor();
+  await app.setOffline(false);
+
+  await expect(page.getByRole('checkbox', { name: 'Synced: 10' })).toBeVisible();
 });

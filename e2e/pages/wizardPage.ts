@@ -40,6 +40,11 @@ export class WizardPage {
   /** Starts a Rapid damage assessment, and ends on its Photos step. Notes and Review follow. */
   async fillRapidAssessment(siteLabel: string): Promise<void> {
     await this.startSurvey();
+    await this.answerRapidAssessment(siteLabel);
+  }
+
+  /** Starts on the Site step of a new Rapid damage assessment, and ends on its Photos step. */
+  async answerRapidAssessment(siteLabel: string): Promise<void> {
     await this.completeSiteStep(siteLabel);
     await this.chooseOption('Safe to enter', 'No');
     await this.chooseOption('Hazards seen', 'Asbestos');
