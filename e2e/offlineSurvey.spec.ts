@@ -61,6 +61,7 @@ test('ten sites surveyed in a row offline all sync', async ({ app, page }) => {
     await wizard.pressNext();
     await app.pressButton('Submit');
     await app.pressButton('Start next survey');
+    await app.getText('New site').waitFor();
   }
   await wizard.closeWizard();
   await app.getText('Offline · 10 surveys waiting to upload').waitFor();

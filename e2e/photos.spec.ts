@@ -72,7 +72,7 @@ test.describe('the viewer', () => {
     await page.mouse.dblclick(195, 300);
 
     await expect
-      .poll(async () => (await image.boundingBox()).width)
+      .poll(async () => (await image.boundingBox())?.width ?? 0)
       .toBeGreaterThan(2 * page.viewportSize().width);
   });
 });
