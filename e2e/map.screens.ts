@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { MapPage } from './pages/mapPage';
 import { test } from './support/screenFixtures';
 
@@ -43,6 +45,29 @@ test('the map and its layers', async ({ app, page, captureScreen }) => {
   await captureScreen('map-feature');
   await app.pressButton('Base map');
   await captureScreen('map-base-map');
+});
+
+test('a crowded map', async ({ app, page, captureScreen }) => {
+  await page.route(/\/surveys\?/, async (route) => {
+    const response = await route.fetch();
+    const surveyPage = await response.json();
+    const items = surveyPage.items.flatMap((survey) =>
+      Array.from({ length: 3 }, () => ({ ...survey, id: randomUUID(), attachments: [] })),
+    );
+    await route.fulfill({ response, json: { ...surveyPage, items } });
+  });
+  const mapPage = new MapPage(app);
+  await app.signInAs('admin');
+  await app.openTab('Map');
+  await page
+    .getByTitle(/^Group of/)
+    .first()
+    .waitFor();
+  await captureScreen('map-clusters');
+  await mapPage.recenterMap();
+  await mapPage.getPins().last().dispatchEvent('click');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('map-overlapping-surveys');
 });
 
 test.describe('without location permission', () => {

@@ -96,7 +96,7 @@ test('a photo field with failures', async ({ app, page, context, captureScreen }
   await captureScreen('photos-too-few-storage-full');
 });
 
-test('photos from the server, and storage', async ({ app, captureScreen }) => {
+test('photos from the server, and storage', async ({ app, page, captureScreen }) => {
   const wizard = new WizardPage(app);
   await app.signInAs('surveyor');
   await wizard.openSurvey('8 Ridge Road, shed');

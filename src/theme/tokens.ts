@@ -6,6 +6,9 @@ export const radius = { chip: 6, input: 8, card: 12, sheet: 20, pill: 999 } as c
 
 export const sizes = { touchTarget: 48, control: 52, maxContentWidth: 720 } as const;
 
+/** Below this height, artwork shrinks or is omitted. */
+export const SHORT_SCREEN_HEIGHT = 760;
+
 /** Text in bars and tiles of bounded width stops growing at this multiple of its size. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type Tone } from '../../theme';
+import { SHORT_SCREEN_HEIGHT, spacing, type Tone } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -15,6 +15,8 @@ interface StateMessageProps {
   tone?: Tone;
   action?: Action;
   secondaryAction?: Action;
+  /** The message shares its screen, so on a short one the illustration gives way to the text. */
+  isEmbedded?: boolean;
 }
 
 /** An empty, error, offline or permission state: what happened, and the next action. */
@@ -25,10 +27,12 @@ export function StateMessage({
   tone = 'info',
   action,
   secondaryAction,
+  isEmbedded = false,
 }: StateMessageProps): ReactElement {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <View style={styles.container}>
-      <StateIllustration icon={icon} tone={tone} />
+      {!(isEmbedded && isShortScreen) && <StateIllustration icon={icon} tone={tone} />}
       <AppText role="heading" variant="section" style={[styles.text, styles.title]}>
         {title}
       </AppText>

@@ -115,7 +115,7 @@ export function FormBuilderScreen(): ReactElement {
             <TextField
               label="Form name"
               isRequired
-              placeholder="Such as Rapid damage assessment"
+              placeholder="Such as Hazard check"
               enterKeyHint="done"
               value={draft.content.name}
               errorMessage={errorDisplay.getMessage('name')}

@@ -7,10 +7,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import appMark from '../../../../assets/app-mark.png';
 import welcomeRidge from '../../../../assets/welcome-ridge.png';
 import { AppText } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { SHORT_SCREEN_HEIGHT, spacing } from '../../../theme';
 
 const RIDGE_ASPECT_RATIO = 390 / 220;
-const SHORT_SCREEN_HEIGHT = 760;
 
 export function WelcomeArtwork(): ReactElement {
   const insets = useSafeAreaInsets();

@@ -49,25 +49,29 @@ export function LayerDownloadRow({
 }: LayerDownloadRowProps): ReactElement {
   const state = useDownloadState(layer.id);
   return (
-    <ListRow
-      title={title}
-      detail={isInProgress(state) ? describeProgress(layer, state) : describeCopy(layer)}
-      leading={<LayerTile layer={layer} />}
-      trailing={<LayerDownloadAction layer={layer} isDownloading={isInProgress(state)} />}
-    >
-      {state && (
-        <View style={styles.status}>
-          {isInProgress(state) ? (
+    <>
+      <ListRow
+        title={title}
+        detail={isInProgress(state) ? describeProgress(layer, state) : describeCopy(layer)}
+        leading={<LayerTile layer={layer} />}
+        trailing={<LayerDownloadAction layer={layer} isDownloading={isInProgress(state)} />}
+      >
+        {isInProgress(state) && (
+          <View style={styles.progress}>
             <ProgressBar fraction={state.fraction} accessibilityLabel={`${layer.name} download`} />
-          ) : (
-            <FieldError message={getMessageForCode(state.errorCode)} />
-          )}
+          </View>
+        )}
+      </ListRow>
+      {state && !isInProgress(state) && (
+        <View style={styles.error}>
+          <FieldError message={getMessageForCode(state.errorCode)} />
         </View>
       )}
-    </ListRow>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { marginTop: spacing.xs },
+  progress: { marginTop: spacing.xs },
+  error: { paddingBottom: spacing.md },
 });

@@ -18,6 +18,7 @@ export function NoLayersMessage(): ReactElement {
   };
   return (
     <StateMessage
+      isEmbedded
       icon="layers-outline"
       title="No map layers yet"
       {...(useIsAdmin() ? adminAdvice : surveyorAdvice)}

@@ -13,6 +13,7 @@ export function EmptySurveyList(): ReactElement {
   if (status !== null || search) {
     return (
       <StateMessage
+        isEmbedded
         icon="magnify"
         title="No surveys match"
         message="Try other words, or clear the filters."
@@ -24,10 +25,13 @@ export function EmptySurveyList(): ReactElement {
     );
   }
   if (!isMember) {
-    return <StateMessage icon="clipboard-list-outline" title="You have no surveys here" />;
+    return (
+      <StateMessage isEmbedded icon="clipboard-list-outline" title="You have no surveys here" />
+    );
   }
   return (
     <StateMessage
+      isEmbedded
       icon="clipboard-list-outline"
       title="No surveys yet. Tap New to start."
       message="Everything saves on this phone, with or without signal."
