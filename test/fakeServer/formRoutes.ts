@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Context, Hono } from 'hono';
 
-import type { Form, FormCreate, FormTemplate, FormUpdate } from '../../src/api/types';
+import type { FormCreate, FormTemplate, FormUpdate } from '../../src/api/types';
 import { type FormBody, getFormContent } from '../../src/core/forms/formContent';
 import { getFormErrors } from '../../src/core/forms/formRules';
 import { buildField, buildStep } from '../factories/forms';
