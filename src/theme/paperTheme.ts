@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { applyOpacity, darkPalette, lightPalette, type Palette } from './colors';
 import { fontFamilies } from './tokens';
@@ -57,9 +57,19 @@ function createPaperColors(palette: Palette): MD3Theme['colors'] {
   };
 }
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
-  return { ...baseTheme, fonts, palette, colors: createPaperColors(palette) };
+// Paper's base themes are not imported, because they bring its whole index into the bundle.
+function createTheme(palette: Palette): AppTheme {
+  return {
+    version: 3,
+    isV3: true,
+    dark: palette === darkPalette,
+    roundness: 4,
+    animation: { scale: 1 },
+    fonts,
+    palette,
+    colors: createPaperColors(palette),
+  };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = createTheme(lightPalette);
+export const darkTheme = createTheme(darkPalette);
