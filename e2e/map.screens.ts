@@ -57,7 +57,11 @@ test('a crowded map', async ({ app, page, captureScreen }) => {
     await route.fulfill({ response, json: { ...surveyPage, items } });
   });
   const mapPage = new MapPage(app);
-  await app.signInAs('admin');
+  await app.signInAs('surveyor');
+  await app
+    .getButton(/^Menu for/)
+    .first()
+    .waitFor();
   await app.openTab('Map');
   await page
     .getByTitle(/^Group of/)

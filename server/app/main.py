@@ -56,7 +56,7 @@ def build_api(settings: Settings) -> FastAPI:
     @asynccontextmanager
     async def open_resources(api: FastAPI) -> AsyncIterator[None]:
         api.state.storage = Storage(settings.media_directory)
-        api.state.storage.initialize()
+        api.state.storage.prepare_directories()
         async with open_database(settings.database_url) as session_factory:
             api.state.session_factory = session_factory
             yield

@@ -23,7 +23,7 @@ class Storage:
         self._media_directory = media_directory
         self._partial_directory = media_directory / "partial"
 
-    def initialize(self) -> None:
+    def prepare_directories(self) -> None:
         """Create the directories, and delete partial files left by a killed process."""
         _create_directory(self._partial_directory)
         oldest_time = time.time() - PARTIAL_FILE_MAX_AGE_SECONDS

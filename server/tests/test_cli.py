@@ -11,11 +11,11 @@ def run_cli(monkeypatch, capsys, settings, session):
     """Run a command, and return the last line that it printed."""
     monkeypatch.setenv("DATABASE_URL", settings.database_url)
 
-    def run(*arguments):
+    def run_command(*arguments):
         main(list(arguments))
         return capsys.readouterr().out.splitlines()[-1]
 
-    return run
+    return run_command
 
 
 def test_create_project_prints_an_admin_invite(client, run_cli):

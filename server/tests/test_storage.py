@@ -8,7 +8,7 @@ from app.storage import Storage
 @pytest.fixture
 def storage(tmp_path):
     storage = Storage(tmp_path / "media")
-    storage.initialize()
+    storage.prepare_directories()
     return storage
 
 
@@ -40,6 +40,6 @@ def test_initialize_deletes_only_old_partial_files(storage):
     storage.get_path("partial/old").touch()
     os.utime(storage.get_path("partial/old"), (0, 0))
 
-    storage.initialize()
+    storage.prepare_directories()
 
     assert [path.name for path in storage.get_path("partial").iterdir()] == ["recent"]

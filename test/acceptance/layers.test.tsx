@@ -4,26 +4,10 @@ import { buildForm } from '../factories/forms';
 import { buildFeature, buildPoint, buildSquare } from '../factories/layers';
 import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
 import { storeLayer } from '../fakeServer/layerRoutes';
-import { fillField, openTab, pressButton, pressControl } from '../pages/controls';
-import { getVisibleBounds, layOutMap, openMapTab, pressMap } from '../pages/mapPage';
+import { openTab, pressButton, pressControl } from '../pages/controls';
+import { getVisibleBounds, openMapTab, pressMap, waitForPreview } from '../pages/mapPage';
 import { launchApp } from '../support/launchApp';
-import { createTestContext } from '../support/testContext';
-
-// Its nearest corner is 0.11 km north of SITE_LOCATION.
-const PARCEL_CENTER = { lat: -35.7105, lon: 150.1778 };
-const PARCEL = buildFeature(buildSquare(PARCEL_CENTER, 0.0005), {
-  address: '16 Ridge Road',
-  zone: 'Rural',
-});
-
-async function createLayerContext({ features = [PARCEL], role = 'surveyor' } = {}) {
-  const context = await createTestContext({ role });
-  const { fakeServer, projectId, form } = context;
-  const settings = { projectId, name: 'Parcels', labelProperty: 'address', formIds: [form.id] };
-  const layer = storeLayer(fakeServer.state, settings, features);
-  await context.services.syncService.runSync();
-  return { ...context, layer };
-}
+import { createLayerContext, PARCEL_CENTER } from '../support/layerContext';
 
 async function launchOfflineMap(options?) {
   const context = await createLayerContext(options);
@@ -45,11 +29,6 @@ async function setOpacity(percentage) {
 
 function findPolygon() {
   return screen.findByTestId('Polygon');
-}
-
-async function waitForPreview() {
-  await layOutMap();
-  await screen.findAllByTestId('Polygon');
 }
 
 describe('acceptance check 9: offline layer controls', () => {
@@ -264,80 +243,5 @@ describe('the download prompt', () => {
     await launchApp(phone);
 
     expect(await screen.findByText(/^Update 1 map layer/)).toBeVisible();
-  });
-});
-
-describe('Admin: Layers', () => {
-  async function launchAdminLayers(fileContent = '') {
-    const context = await createLayerContext({ role: 'admin' });
-    context.phone.documentPicker.selectDocument(
-      'tanks.geojson',
-      'text/plain',
-      Buffer.from(fileContent),
-    );
-    await launchApp(context.phone);
-    await openTab('Admin');
-    await pressButton(/Layers/);
-    return { getServerLayer: () => context.fakeServer.state.layers.get(context.layer.id)?.layer };
-  }
-
-  it('reports the features that an upload skipped', async () => {
-    await launchAdminLayers(JSON.stringify({ features: [PARCEL, { geometry: null }] }));
-
-    await pressButton('Upload GeoJSON');
-    await waitForPreview();
-
-    expect(screen.getByText('Skipped 1 feature with no shape to draw.')).toBeVisible();
-  });
-
-  it('names the cause and the cure of a refusal', async () => {
-    await launchAdminLayers('<kml/>');
-
-    await pressButton('Upload GeoJSON');
-
-    expect(await screen.findByText(/isn’t GeoJSON.*export it as GeoJSON/)).toBeVisible();
-  });
-
-  it('saves the name, colour, label property and form links', async () => {
-    const { getServerLayer } = await launchAdminLayers();
-    await pressButton(/Parcels/);
-
-    await fillField('Layer name', 'Cadastre');
-    await pressControl('radio', 'Teal');
-    await pressButton('Label: address');
-    await pressControl('radio', /zone/);
-    await pressControl('checkbox', /Test assessment/);
-    await pressButton('Save layer');
-    await screen.findByText('Cadastre saved.');
-
-    expect(getServerLayer()).toMatchObject({
-      name: 'Cadastre',
-      style: { color: '#0b7285' },
-      labelProperty: 'zone',
-      formIds: [],
-    });
-  });
-
-  it('replaces the file of a layer', async () => {
-    const { getServerLayer } = await launchAdminLayers(
-      JSON.stringify({ features: [PARCEL, PARCEL] }),
-    );
-    await pressButton(/Parcels/);
-
-    await pressButton('Replace file');
-    await waitForPreview();
-
-    expect(getServerLayer().featureCount).toBe(2);
-  });
-
-  it('deletes a layer after confirmation', async () => {
-    const { getServerLayer } = await launchAdminLayers();
-    await pressButton(/Parcels/);
-
-    await pressButton('Delete layer');
-    await pressButton('Delete');
-    await screen.findByText('No layers yet');
-
-    expect(getServerLayer()).toBeUndefined();
   });
 });

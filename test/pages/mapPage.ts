@@ -50,3 +50,8 @@ export async function pressPin(label: string): Promise<void> {
   const { identifier } = pins.find((pin) => pin.props.accessibilityLabel === label).props;
   await fireEventAsync(getNativeMap(), 'markerPress', { nativeEvent: { id: identifier } });
 }
+
+export async function waitForPreview() {
+  await layOutMap();
+  await screen.findAllByTestId('Polygon');
+}

@@ -31,7 +31,7 @@ LAYER_NAMES_BY_TEMPLATE = {
 
 async def seed_if_empty(settings: Settings) -> None:
     storage = Storage(settings.media_directory)
-    storage.initialize()
+    storage.prepare_directories()
     async with (
         open_database(settings.database_url) as session_factory,
         session_factory() as session,

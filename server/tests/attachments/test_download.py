@@ -20,12 +20,12 @@ SVG = b'<svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>'
 def store_file(client, surveyor, form):
     """Upload `content` in a new survey, and return its remoteUrl."""
 
-    def store(content=PHOTO, **overrides):
+    def store_content(content=PHOTO, **overrides):
         entry = build_entry(content, **overrides)
         survey = create_survey(client, surveyor, form, attachments=[entry])
         return upload_attachment(client, surveyor, survey, entry, content).json()["remoteUrl"]
 
-    return store
+    return store_content
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ from tests.support.factories import (
 )
 
 
-def pull(client, account, scope="project", **params):
+def pull_surveys(client, account, scope="project", **params):
     response = client.get("/surveys", params={"scope": scope, **params}, headers=account.headers)
     return response.raise_for_status().json()
 
@@ -28,7 +28,7 @@ def pull_until(client, account, is_finished):
     survey_ids, cursor, is_last_pull = [], "0", False
     while not is_last_pull:
         is_last_pull = is_finished()
-        page = pull(client, account, cursor=cursor)
+        page = pull_surveys(client, account, cursor=cursor)
         survey_ids += list_ids(page)
         cursor = page["nextCursor"]
     return survey_ids
@@ -42,14 +42,14 @@ def test_pulled_survey_equals_the_single_survey_response(client, admin, surveyor
     upload_attachment(client, surveyor, survey, entry)
     reject_survey(client, admin, survey)
 
-    assert pull(client, surveyor)["items"] == [get_survey(client, surveyor, survey)]
+    assert pull_surveys(client, surveyor)["items"] == [get_survey(client, surveyor, survey)]
 
 
 def test_scope_mine_omits_other_authors(client, admin, surveyor, form):
     create_survey(client, admin, form)
     own_survey = create_survey(client, surveyor, form)
 
-    assert list_ids(pull(client, surveyor, scope="mine")) == [own_survey["id"]]
+    assert list_ids(pull_surveys(client, surveyor, scope="mine")) == [own_survey["id"]]
 
 
 def test_project_id_selects_among_memberships(
@@ -58,15 +58,17 @@ def test_project_id_selects_among_memberships(
     survey = create_survey(client, surveyor, form)
     accept_invite(client, other_project_admin, create_invite(session, project))
 
-    assert list_ids(pull(client, other_project_admin)) == []
-    assert list_ids(pull(client, other_project_admin, projectId=project.id)) == [survey["id"]]
+    assert list_ids(pull_surveys(client, other_project_admin)) == []
+    assert list_ids(pull_surveys(client, other_project_admin, projectId=project.id)) == [
+        survey["id"]
+    ]
 
 
 def test_pages_continue_from_the_cursor(client, surveyor, form):
     survey_ids = [create_survey(client, surveyor, form)["id"] for _ in range(4)]
 
-    first = pull(client, surveyor, limit=2)
-    second = pull(client, surveyor, limit=2, cursor=first["nextCursor"])
+    first = pull_surveys(client, surveyor, limit=2)
+    second = pull_surveys(client, surveyor, limit=2, cursor=first["nextCursor"])
 
     assert list_ids(first) + list_ids(second) == survey_ids
     assert (first["hasMore"], second["hasMore"]) == (True, False)
@@ -74,9 +76,9 @@ def test_pages_continue_from_the_cursor(client, surveyor, form):
 
 def test_pull_without_changes_returns_the_same_cursor(client, surveyor, form):
     create_survey(client, surveyor, form)
-    cursor = pull(client, surveyor)["nextCursor"]
+    cursor = pull_surveys(client, surveyor)["nextCursor"]
 
-    assert pull(client, surveyor, cursor=cursor) == {
+    assert pull_surveys(client, surveyor, cursor=cursor) == {
         "items": [],
         "nextCursor": cursor,
         "hasMore": False,
@@ -86,11 +88,11 @@ def test_pull_without_changes_returns_the_same_cursor(client, surveyor, form):
 def test_upload_is_a_change(client, admin, surveyor, form):
     entry = build_entry()
     survey = create_survey(client, surveyor, form, attachments=[entry, build_entry()])
-    cursor = pull(client, admin)["nextCursor"]
+    cursor = pull_surveys(client, admin)["nextCursor"]
 
     upload_attachment(client, surveyor, survey, entry)
 
-    [changed] = pull(client, admin, cursor=cursor)["items"]
+    [changed] = pull_surveys(client, admin, cursor=cursor)["items"]
     assert [item["remoteUrl"] for item in changed["attachments"]] == [
         f"/attachments/{entry['id']}",
         None,
@@ -99,11 +101,11 @@ def test_upload_is_a_change(client, admin, surveyor, form):
 
 def test_rejection_is_a_change(client, admin, surveyor, form):
     survey = create_survey(client, surveyor, form)
-    cursor = pull(client, surveyor)["nextCursor"]
+    cursor = pull_surveys(client, surveyor)["nextCursor"]
 
     reject_survey(client, admin, survey)
 
-    assert [item["status"] for item in pull(client, surveyor, cursor=cursor)["items"]] == [
+    assert [item["status"] for item in pull_surveys(client, surveyor, cursor=cursor)["items"]] == [
         "rejected"
     ]
 
@@ -113,11 +115,11 @@ def test_write_that_starts_first_and_commits_last_is_not_skipped(client, session
     session.get(SurveyRecord, slow_survey["id"]).status = SurveyStatus.REJECTED
     session.flush()
     create_survey(client, surveyor, form)
-    cursor = pull(client, surveyor)["nextCursor"]
+    cursor = pull_surveys(client, surveyor)["nextCursor"]
 
     session.commit()
 
-    assert list_ids(pull(client, surveyor, cursor=cursor)) == [slow_survey["id"]]
+    assert list_ids(pull_surveys(client, surveyor, cursor=cursor)) == [slow_survey["id"]]
 
 
 def test_pulls_during_concurrent_submissions_see_each_survey_once(client, admin, surveyor, form):
@@ -132,13 +134,13 @@ def test_cursor_survives_a_restore_that_rewinds_the_counter(
     client, session, project, surveyor, form
 ):
     create_survey(client, surveyor, form)
-    cursor = pull(client, surveyor)["nextCursor"]
+    cursor = pull_surveys(client, surveyor)["nextCursor"]
     session.get(ChangeCounterRecord, project.id).change_number = 0
     session.commit()
 
     survey = create_survey(client, surveyor, form)
 
-    assert list_ids(pull(client, surveyor, cursor=cursor)) == [survey["id"]]
+    assert list_ids(pull_surveys(client, surveyor, cursor=cursor)) == [survey["id"]]
 
 
 @pytest.mark.parametrize(("accepted", "expected_encoding"), [("gzip", "gzip"), ("identity", None)])

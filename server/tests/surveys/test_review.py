@@ -12,7 +12,7 @@ from tests.support.factories import (
 from tests.support.http import get_error
 
 
-def search(client, admin, **params):
+def search_surveys(client, admin, **params):
     return client.get(f"/projects/{admin.project_id}/surveys", params=params, headers=admin.headers)
 
 
@@ -68,7 +68,7 @@ def _surveys(client, admin, surveyor, form):
     ],
 )
 def test_filter_selects_and_counts_matches(client, admin, params, expected_labels):
-    response = search(client, admin, **params)
+    response = search_surveys(client, admin, **params)
 
     assert list_labels(response) == expected_labels
     assert response.json()["total"] == len(expected_labels)
@@ -76,14 +76,14 @@ def test_filter_selects_and_counts_matches(client, admin, params, expected_label
 
 @pytest.mark.usefixtures("_surveys")
 def test_filter_by_author(client, admin):
-    assert list_labels(search(client, admin, authorId=admin.id)) == ["Hall 50%"]
+    assert list_labels(search_surveys(client, admin, authorId=admin.id)) == ["Hall 50%"]
 
 
 @pytest.mark.usefixtures("_surveys")
 def test_filter_by_time_received(client, admin, form):
     survey = create_survey(client, admin, form, siteLabel="Late", submittedAt="2020-01-01T00:00Z")
 
-    assert list_labels(search(client, admin, receivedFrom=survey["receivedAt"])) == ["Late"]
+    assert list_labels(search_surveys(client, admin, receivedFrom=survey["receivedAt"])) == ["Late"]
 
 
 @pytest.mark.usefixtures("_surveys")
@@ -91,21 +91,21 @@ def test_filter_by_form(client, admin):
     other_form = create_form(client, admin)
     create_survey(client, admin, other_form, siteLabel="Farm")
 
-    assert list_labels(search(client, admin, formId=other_form["id"])) == ["Farm"]
+    assert list_labels(search_surveys(client, admin, formId=other_form["id"])) == ["Farm"]
 
 
 @pytest.mark.usefixtures("_surveys")
 def test_last_page_has_the_full_total_and_no_cursor(client, admin):
-    cursor = search(client, admin, limit=2).json()["nextCursor"]
+    cursor = search_surveys(client, admin, limit=2).json()["nextCursor"]
 
-    response = search(client, admin, limit=2, cursor=cursor)
+    response = search_surveys(client, admin, limit=2, cursor=cursor)
 
     assert list_labels(response) == ["Ridge Road"]
     assert (response.json()["total"], response.json()["nextCursor"]) == (3, None)
 
 
 def test_option_without_a_field_is_refused(client, admin):
-    assert get_error(search(client, admin, option="Gas")) == (422, "invalid_request")
+    assert get_error(search_surveys(client, admin, option="Gas")) == (422, "invalid_request")
 
 
 def test_author_sees_the_rejection(client, admin, surveyor, form):
