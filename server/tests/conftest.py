@@ -97,7 +97,8 @@ def resource_ids(client, session, storage, project, surveyor, form):
     return create_resource_ids(client, session, storage, project, surveyor, form)
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="module")
 def server(settings):
+    """One for each module, because the outage tests terminate a running server's connections."""
     with run_server(settings) as server:
         yield server
