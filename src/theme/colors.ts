@@ -13,6 +13,8 @@ export interface Palette {
   onPrimary: string;
   background: string;
   surface: string;
+  /** Lighter than `divider` in both schemes, for a control that sits on a track. */
+  raisedSurface: string;
   mutedSurface: string;
   divider: string;
   text: string;
@@ -28,6 +30,7 @@ export const lightPalette: Palette = {
   onPrimary: '#ffffff',
   background: '#f5f6fa',
   surface: '#ffffff',
+  raisedSurface: '#ffffff',
   mutedSurface: '#f0f4f7',
   divider: '#e3e7ed',
   text: '#2c3e50',
@@ -49,6 +52,7 @@ export const darkPalette: Palette = {
   onPrimary: '#0d2440',
   background: '#141d26',
   surface: '#1a252f',
+  raisedSurface: '#4a627a',
   mutedSurface: '#22303d',
   divider: '#2c3e50',
   text: '#e8edf2',

@@ -44,6 +44,10 @@ const useStyles = createStyles((palette) => ({
   track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: palette.divider },
   touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs },
-  selectedSegment: { ...getCardStyle(palette), borderRadius: 9 },
+  selectedSegment: {
+    ...getCardStyle(palette),
+    borderRadius: 9,
+    backgroundColor: palette.raisedSurface,
+  },
   label: { textAlign: 'center' },
 }));
