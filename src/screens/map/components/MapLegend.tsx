@@ -9,6 +9,7 @@ import { getScaleBar } from '../../../core/map/scaleBar';
 import { SURVEY_STATUSES } from '../../../core/surveys/survey';
 import {
   COMPACT_FONT_SCALE_LIMIT,
+  contentColumn,
   createStyles,
   getCardStyle,
   radius,
@@ -47,10 +48,10 @@ export function MapLegend({ camera }: MapLegendProps): ReactElement {
 
 const useStyles = createStyles((palette) => ({
   container: {
+    ...contentColumn,
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
     bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
     alignItems: 'flex-end',
     gap: spacing.xs,
     pointerEvents: 'none',

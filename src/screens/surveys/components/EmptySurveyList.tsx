@@ -34,7 +34,6 @@ export function EmptySurveyList(): ReactElement {
       isEmbedded
       icon="clipboard-list-outline"
       title="No surveys yet. Tap New to start."
-      message="Everything saves on this phone, with or without signal."
     />
   );
 }
