@@ -26,10 +26,6 @@ async def add_project(session: AsyncSession, body: ProjectCreate) -> ProjectReco
 
 
 async def create_project(session: AsyncSession, user_id: UUID, body: ProjectCreate) -> Project:
-    """A retry after a lost response returns the first project, since none can be deleted."""
-    for existing in await list_projects(session, user_id):
-        if (existing.name, existing.extent, existing.role) == (body.name, body.extent, Role.ADMIN):
-            return existing
     project = await add_project(session, body)
     membership = MembershipRecord(user_id=user_id, project_id=project.id, role=Role.ADMIN)
     session.add(membership)

@@ -20,15 +20,6 @@ def get_overview(client, admin, today_starts_at):
     return client.get(path, params=params, headers=admin.headers).json()
 
 
-def test_repeated_creation_returns_the_same_project(client, admin):
-    body = {"name": "Second fire", "extent": EXTENT}
-    first_response = client.post("/projects", json=body, headers=admin.headers)
-
-    second_response = client.post("/projects", json=body, headers=admin.headers)
-
-    assert second_response.json()["id"] == first_response.json()["id"]
-
-
 def test_creator_becomes_the_admin_of_a_new_project(client, admin):
     client.post("/projects", json={"name": "Second fire", "extent": EXTENT}, headers=admin.headers)
 
