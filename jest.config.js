@@ -50,6 +50,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // With one worker, Jest runs in its own process and waits for any timer that a test leaves.
+  maxWorkers: 3,
   projects: [
     createNodeProject('node', ['**/*.test.ts', '!**/test/{contract,release}/**']),
     createNodeProject('release', ['<rootDir>/test/release/**/*.test.ts']),
