@@ -47,6 +47,22 @@ test('the map and its layers', async ({ app, page, captureScreen }) => {
   await captureScreen('map-base-map');
 });
 
+test('outdated layers', async ({ app, page, captureScreen }) => {
+  await app.signInAs('surveyor');
+  await new MapPage(app).downloadLayers();
+  await page.route('**/projects/*/layers', async (route) => {
+    const response = await route.fetch();
+    const layers = await response.json();
+    const json = layers.map((layer) => ({ ...layer, sha256: '0'.repeat(64) }));
+    await route.fulfill({ response, json });
+  });
+  await page.reload();
+  await app.openTab('Settings');
+  await app.pressButton(/^Layer downloads/);
+  await app.getText('Update available').first().waitFor();
+  await captureScreen('layers-downloads-update-available');
+});
+
 test('a crowded map', async ({ app, page, captureScreen }) => {
   await page.route(/\/surveys\?/, async (route) => {
     const response = await route.fetch();

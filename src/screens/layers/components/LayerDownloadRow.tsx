@@ -32,7 +32,8 @@ function describeCopy(layer: LocalLayer): ReactNode {
       <AppText variant="detail" color={isOutdated ? 'warning' : 'success'}>
         {isOutdated ? 'Update available' : 'Ready offline'}
       </AppText>
-      {` · ${formatBytes(layer.bytes)}`}
+      {isOutdated ? '\n' : ' · '}
+      {formatBytes(layer.bytes)}
     </>
   );
 }
