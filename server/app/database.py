@@ -98,7 +98,7 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
 
 
 async def execute_statement(
-    session: AsyncSession, statement: Executable, parameters: dict[str, Any] | list[dict[str, Any]]
+    session: AsyncSession, statement: Executable, parameters: dict[str, Any]
 ) -> CursorResult[Any]:
     """Run a statement in the session's transaction, without the ORM's per-call overhead.
 
@@ -126,6 +126,12 @@ SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
 
 async def enable_autocommit(session: SessionDep) -> None:
     session.execution_options = immutabledict(isolation_level="AUTOCOMMIT")
+
+
+async def disable_autocommit(session: AsyncSession) -> None:
+    """Run the session's later statements in a transaction."""
+    await release_connection(session)
+    session.execution_options = immutabledict()
 
 
 # For a frequent route whose statements need no lock or atomicity between them. It saves the round

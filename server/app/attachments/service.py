@@ -3,7 +3,7 @@ from typing import BinaryIO, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam
-from sqlmodel import and_, case, col, func, select, update
+from sqlmodel import and_, case, col, func, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.models import AttachmentRecord, get_attachment_key
@@ -17,9 +17,6 @@ from app.surveys.models import SurveyRecord, SurveyStatus
 # In an UPDATE, a parameter named like a column, such as survey_id, would set that column.
 SURVEY_ID = bindparam("parent_id", type_=Uuid)
 ATTACHMENT_ID = bindparam("attachment_id", type_=Uuid)
-SELECT_EXPECTED_FILES = select(
-    AttachmentRecord.id, AttachmentRecord.byte_count, AttachmentRecord.sha256
-).where(AttachmentRecord.survey_id == SURVEY_ID)
 
 REMAINING_IDS = func.array_remove(SurveyRecord.missing_attachment_ids, ATTACHMENT_ID)
 COMPLETES_MANIFEST = and_(
@@ -54,11 +51,6 @@ MARK_STORED = (
 class FileIdentity(NamedTuple):
     byte_count: int
     sha256: str
-
-
-async def list_expected_files(session: AsyncSession, survey_id: UUID) -> dict[UUID, FileIdentity]:
-    rows = await execute_statement(session, SELECT_EXPECTED_FILES, {"parent_id": survey_id})
-    return {row.id: FileIdentity(row.byte_count, row.sha256) for row in rows.all()}
 
 
 def write_attachment(

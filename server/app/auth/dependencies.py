@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from app.auth.models import UserRecord
+from app.auth.caller import Caller
 from app.auth.sessions import authenticate_token
 from app.database import SessionDep
 from app.error_codes import ErrorCode
@@ -12,7 +12,7 @@ from app.errors import ApiError
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-async def get_current_user(session: SessionDep, bearer: BearerCredentials) -> UserRecord:
+async def get_current_user(session: SessionDep, bearer: BearerCredentials) -> Caller:
     user = await authenticate_token(session, bearer.credentials)
     if user is None:
         detail = "bearer token is unknown, revoked or expired"
@@ -20,4 +20,4 @@ async def get_current_user(session: SessionDep, bearer: BearerCredentials) -> Us
     return user
 
 
-CurrentUser = Annotated[UserRecord, Depends(get_current_user)]
+CurrentUser = Annotated[Caller, Depends(get_current_user)]

@@ -24,7 +24,7 @@ async def log_in(body: Credentials, session: SessionDep, address: ClientAddress)
 
 @router.get("/auth/me")
 async def get_me(session: SessionDep, user: CurrentUser) -> User:
-    return await service.describe_user(session, user)
+    return await service.describe_user(session, user.id)
 
 
 @router.post("/auth/logout", status_code=204)
@@ -42,4 +42,4 @@ async def change_password(
     address: ClientAddress,
 ) -> None:
     """Also revokes the user's other sessions."""
-    await service.change_password(session, user, body, bearer.credentials, address)
+    await service.change_password(session, user.id, body, bearer.credentials, address)

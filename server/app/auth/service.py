@@ -1,5 +1,7 @@
+from uuid import UUID
+
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.models import UserRecord
@@ -11,15 +13,21 @@ from app.database import release_connection
 from app.error_codes import ErrorCode
 from app.errors import ApiError
 from app.invites.service import find_invite, redeem_invite, require_active_invite
-from app.projects.access import select_user_memberships
+from app.projects.models import IS_ACTIVE_MEMBERSHIP, MembershipRecord
 
 
 async def find_user(session: AsyncSession, email: str) -> UserRecord | None:
     return (await session.exec(select(UserRecord).where(UserRecord.email == email))).first()
 
 
-async def describe_user(session: AsyncSession, user: UserRecord) -> User:
-    membership = (await session.exec(select_user_memberships(user.id))).first()
+async def describe_user(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get_one(UserRecord, user_id)
+    memberships = await session.exec(
+        select(MembershipRecord)
+        .where(MembershipRecord.user_id == user_id, IS_ACTIVE_MEMBERSHIP)
+        .order_by(col(MembershipRecord.joined_at))
+    )
+    membership = memberships.first()
     return User(
         id=user.id,
         name=user.name,
@@ -41,7 +49,7 @@ async def register_user(session: AsyncSession, body: Registration, address: str)
         await session.flush()
     except IntegrityError as error:
         raise ApiError(409, ErrorCode.EMAIL_TAKEN, "email is already registered") from error
-    await redeem_invite(session, invite, user)
+    await redeem_invite(session, invite, user.id)
     return await _commit_auth_session(session, user)
 
 
@@ -53,8 +61,9 @@ async def log_in(session: AsyncSession, body: Credentials, address: str) -> Auth
 
 
 async def change_password(
-    session: AsyncSession, user: UserRecord, body: PasswordChange, token: str, address: str
+    session: AsyncSession, user_id: UUID, body: PasswordChange, token: str, address: str
 ) -> None:
+    user = await session.get_one(UserRecord, user_id)
     await release_connection(session)
     password_hash = await hash_password(body.new_password)
     if not await _lock_user_by_credentials(session, user.email, body.current_password, address):
@@ -92,6 +101,6 @@ async def _lock_user_by_credentials(
 
 async def _commit_auth_session(session: AsyncSession, user: UserRecord) -> AuthSession:
     token = issue_token(session, user.id)
-    auth_session = AuthSession(token=token, user=await describe_user(session, user))
+    auth_session = AuthSession(token=token, user=await describe_user(session, user.id))
     await session.commit()
     return auth_session

@@ -14,15 +14,15 @@ async def get_member_form(session: SessionDep, user: CurrentUser, form_id: UUID)
     form = await session.get(FormRecord, form_id)
     if form is None:
         raise NotFoundError
-    await require_member(session, user, form.project_id)
+    require_member(user, form.project_id)
     return form
 
 
 MemberForm = Annotated[FormRecord, Depends(get_member_form)]
 
 
-async def get_admin_form(session: SessionDep, user: CurrentUser, form: MemberForm) -> FormRecord:
-    await require_admin(session, user, form.project_id)
+async def get_admin_form(user: CurrentUser, form: MemberForm) -> FormRecord:
+    require_admin(user, form.project_id)
     return form
 
 

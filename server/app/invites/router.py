@@ -24,8 +24,8 @@ async def accept_invite(
     code: InviteCode, session: SessionDep, user: CurrentUser, address: ClientAddress
 ) -> Project:
     """Idempotent for a member. An admin invite promotes a surveyor."""
-    membership = await service.accept_invite(session, user, code, address)
-    return await get_project(session, membership)
+    membership = await service.accept_invite(session, user.id, code, address)
+    return await get_project(session, membership.project_id, membership.role)
 
 
 @router.post("/invites/{code}/revoke")

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.auth.models import UserRecord
+from app.auth.caller import Caller
 from app.auth.throttle import build_invite_throttle
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
@@ -65,11 +65,11 @@ async def list_active_invites(session: AsyncSession, project_id: UUID) -> list[I
     return [invite for invite in invites if invite.state == InviteState.ACTIVE]
 
 
-async def revoke_invite(session: AsyncSession, user: UserRecord, code: str, address: str) -> Invite:
+async def revoke_invite(session: AsyncSession, user: Caller, code: str, address: str) -> Invite:
     invite = await find_invite(session, code, address)
     if invite is None:
         raise NotFoundError
-    await require_admin(session, user, invite.project_id)
+    require_admin(user, invite.project_id)
     invite.revoked = True
     await session.commit()
     return describe_invite(invite)
@@ -107,35 +107,35 @@ def require_active_invite(invite: InviteRecord | None) -> InviteRecord:
 
 
 async def accept_invite(
-    session: AsyncSession, user: UserRecord, code: str, address: str
+    session: AsyncSession, user_id: UUID, code: str, address: str
 ) -> MembershipRecord:
     invite = await find_invite(session, code, address)
     # A used-up invite passes here, because this may be a retry of the request that used it up.
     if invite is None or invite.state != InviteState.USED_UP:
         invite = require_active_invite(invite)
-    membership = await redeem_invite(session, invite, user)
+    membership = await redeem_invite(session, invite, user_id)
     await session.commit()
     return membership
 
 
 async def redeem_invite(
-    session: AsyncSession, invite: InviteRecord, user: UserRecord
+    session: AsyncSession, invite: InviteRecord, user_id: UUID
 ) -> MembershipRecord:
     """Grant the invite's role, using nothing if the user already has it. The caller commits."""
     await lock_project(session, invite.project_id)
     await session.refresh(invite, with_for_update=True)
-    membership = await session.get(MembershipRecord, (user.id, invite.project_id))
+    membership = await session.get(MembershipRecord, (user_id, invite.project_id))
     if membership and not membership.removed_at and membership.role in (invite.role, Role.ADMIN):
         return membership
 
     require_active_invite(invite)
     if membership and membership.removed_at and invite.created_at <= membership.removed_at:
-        detail = f"invite was created before user_id={user.id} was removed"
+        detail = f"invite was created before user_id={user_id} was removed"
         raise ApiError(403, ErrorCode.INVITE_PREDATES_REMOVAL, detail)
 
     if membership is None:
         membership = MembershipRecord(
-            user_id=user.id, project_id=invite.project_id, role=invite.role
+            user_id=user_id, project_id=invite.project_id, role=invite.role
         )
         session.add(membership)
     membership.role = invite.role

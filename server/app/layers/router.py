@@ -23,17 +23,15 @@ async def get_readable_layer(session: SessionDep, user: CurrentUser, layer_id: U
     layer = await session.get(LayerRecord, layer_id)
     if layer is None:
         raise NotFoundError
-    await require_member(session, user, layer.project_id)
+    require_member(user, layer.project_id)
     return layer
 
 
 ReadableLayer = Annotated[LayerRecord, Depends(get_readable_layer)]
 
 
-async def get_editable_layer(
-    session: SessionDep, user: CurrentUser, layer: ReadableLayer
-) -> LayerRecord:
-    await require_admin(session, user, layer.project_id)
+async def get_editable_layer(user: CurrentUser, layer: ReadableLayer) -> LayerRecord:
+    require_admin(user, layer.project_id)
     return layer
 
 

@@ -1,71 +1,47 @@
-"""Authorisation. Every project resource is reached through `require_active_membership`."""
+"""Authorisation. Every project resource is reached through `require_member`."""
 
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import bindparam
-from sqlmodel import col, select
-from sqlmodel.sql.expression import SelectOfScalar
 
-from app.auth.dependencies import CurrentUser
-from app.auth.models import UserRecord
+from app.auth.caller import Caller, Membership
+from app.auth.dependencies import BearerCredentials, CurrentUser, get_current_user
 from app.database import SessionDep
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
-from app.projects.models import MembershipRecord, ProjectRecord, Role
-
-IS_ACTIVE_MEMBERSHIP = col(MembershipRecord.removed_at).is_(None)
-SELECT_MEMBERSHIP = (
-    select(MembershipRecord)
-    .where(
-        MembershipRecord.user_id == bindparam("user_id"),
-        MembershipRecord.project_id == bindparam("project_id"),
-    )
-    .execution_options(populate_existing=True)
-)
+from app.projects.models import ProjectRecord, Role
 
 
-def select_user_memberships(user_id: UUID) -> SelectOfScalar[MembershipRecord]:
-    """Select active memberships, oldest first. The first is the user's default."""
-    return (
-        select(MembershipRecord)
-        .where(MembershipRecord.user_id == user_id, IS_ACTIVE_MEMBERSHIP)
-        .order_by(col(MembershipRecord.joined_at))
-    )
-
-
-def require_active_membership(membership: MembershipRecord | None) -> MembershipRecord:
+def require_member(user: Caller, project_id: UUID) -> Membership:
+    membership = user.memberships.get(project_id)
     if membership is None:
         raise NotFoundError
     if membership.removed_at is not None:
-        detail = f"user_id={membership.user_id} was removed from project_id={membership.project_id}"
+        detail = f"user_id={user.id} was removed from project_id={project_id}"
         raise ApiError(403, ErrorCode.MEMBERSHIP_REMOVED, detail)
     return membership
 
 
-async def require_member(
-    session: SessionDep, user: CurrentUser, project_id: UUID
-) -> MembershipRecord:
-    ids = {"user_id": user.id, "project_id": project_id}
-    return require_active_membership((await session.exec(SELECT_MEMBERSHIP, params=ids)).first())
-
-
-async def require_admin(
-    session: SessionDep, user: CurrentUser, project_id: UUID
-) -> MembershipRecord:
-    membership = await require_member(session, user, project_id)
+def require_admin(user: Caller, project_id: UUID) -> Membership:
+    membership = require_member(user, project_id)
     if membership.role != Role.ADMIN:
         detail = f"user_id={user.id} has role={membership.role} in project_id={project_id}"
         raise ApiError(403, ErrorCode.ADMIN_REQUIRED, detail)
     return membership
 
 
-async def require_admin_of_any_project(session: SessionDep, user: CurrentUser) -> UserRecord:
-    memberships = await session.exec(select_user_memberships(user.id))
-    if not any(membership.role == Role.ADMIN for membership in memberships):
-        raise ApiError(403, ErrorCode.ADMIN_REQUIRED, f"user_id={user.id} administers no project")
-    return user
+async def get_project_member(user: CurrentUser, project_id: UUID) -> Membership:
+    return require_member(user, project_id)
+
+
+async def get_project_admin(user: CurrentUser, project_id: UUID) -> Membership:
+    return require_admin(user, project_id)
+
+
+# These read the path parameter `project_id`.
+ProjectMember = Annotated[Membership, Depends(get_project_member)]
+ProjectAdmin = Annotated[Membership, Depends(get_project_admin)]
 
 
 async def lock_project(session: SessionDep, project_id: UUID) -> None:
@@ -74,16 +50,20 @@ async def lock_project(session: SessionDep, project_id: UUID) -> None:
 
 
 async def lock_project_as_admin(
-    session: SessionDep, user: CurrentUser, project_id: UUID
-) -> MembershipRecord:
-    """The role is checked under the lock, so an admin who is being removed cannot still act."""
-    await lock_project(session, project_id)
-    return await require_admin(session, user, project_id)
+    session: SessionDep, bearer: BearerCredentials, admin: ProjectAdmin
+) -> Membership:
+    """The role is read again under the lock, so an admin who is being removed cannot still act."""
+    await lock_project(session, admin.project_id)
+    return require_admin(await get_current_user(session, bearer), admin.project_id)
 
 
-# These three read the path parameter `project_id`.
-ProjectMember = Annotated[MembershipRecord, Depends(require_member)]
-ProjectAdmin = Annotated[MembershipRecord, Depends(require_admin)]
-LockedProjectAdmin = Annotated[MembershipRecord, Depends(lock_project_as_admin)]
+LockedProjectAdmin = Annotated[Membership, Depends(lock_project_as_admin)]
 
-AnyProjectAdmin = Annotated[UserRecord, Depends(require_admin_of_any_project)]
+
+async def require_admin_of_any_project(user: CurrentUser) -> Caller:
+    if not any(membership.role == Role.ADMIN for membership in user.active_memberships):
+        raise ApiError(403, ErrorCode.ADMIN_REQUIRED, f"user_id={user.id} administers no project")
+    return user
+
+
+AnyProjectAdmin = Annotated[Caller, Depends(require_admin_of_any_project)]

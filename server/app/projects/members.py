@@ -10,8 +10,7 @@ from app.database import get_utc_now
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
 from app.invites.service import list_active_invites
-from app.projects.access import IS_ACTIVE_MEMBERSHIP
-from app.projects.models import MembershipRecord, Role
+from app.projects.models import IS_ACTIVE_MEMBERSHIP, MembershipRecord, Role
 from app.projects.schemas import Member
 from app.surveys.models import SurveyRecord
 

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, SQLModel, col
 
 from app.database import build_enum_column, get_utc_now
 
@@ -31,3 +31,6 @@ class MembershipRecord(SQLModel, table=True):
     joined_at: datetime = Field(default_factory=get_utc_now)
     # The row outlives a removal, because invites created before it must not readmit the user.
     removed_at: datetime | None = None
+
+
+IS_ACTIVE_MEMBERSHIP = col(MembershipRecord.removed_at).is_(None)

@@ -23,7 +23,7 @@ router = APIRouter(tags=["projects"])
 
 @router.get("/projects", dependencies=[AUTOCOMMIT])
 async def list_projects(session: SessionDep, user: CurrentUser) -> list[Project]:
-    return await service.list_projects(session, user.id)
+    return await service.list_projects(session, user)
 
 
 @router.post("/projects", status_code=201)
@@ -35,7 +35,7 @@ async def create_project(
 
 @router.patch("/projects/{project_id}")
 async def update_project(body: ProjectUpdate, session: SessionDep, admin: ProjectAdmin) -> Project:
-    return await service.update_project(session, admin, body)
+    return await service.update_project(session, admin.project_id, body)
 
 
 @router.get("/projects/{project_id}/overview")

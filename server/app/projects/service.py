@@ -2,19 +2,21 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.projects.access import select_user_memberships
+from app.auth.caller import Caller
 from app.projects.models import MembershipRecord, ProjectRecord, Role
 from app.projects.schemas import Project, ProjectCreate, ProjectUpdate
 
 
-async def get_project(session: AsyncSession, membership: MembershipRecord) -> Project:
-    project = await session.get_one(ProjectRecord, membership.project_id)
-    return Project.model_validate({**project.model_dump(), "role": membership.role})
+async def get_project(session: AsyncSession, project_id: UUID, role: Role) -> Project:
+    project = await session.get_one(ProjectRecord, project_id)
+    return Project.model_validate({**project.model_dump(), "role": role})
 
 
-async def list_projects(session: AsyncSession, user_id: UUID) -> list[Project]:
-    memberships = await session.exec(select_user_memberships(user_id))
-    return [await get_project(session, membership) for membership in memberships]
+async def list_projects(session: AsyncSession, user: Caller) -> list[Project]:
+    return [
+        await get_project(session, membership.project_id, membership.role)
+        for membership in user.active_memberships
+    ]
 
 
 async def add_project(session: AsyncSession, body: ProjectCreate) -> ProjectRecord:
@@ -30,16 +32,14 @@ async def create_project(session: AsyncSession, user_id: UUID, body: ProjectCrea
     membership = MembershipRecord(user_id=user_id, project_id=project.id, role=Role.ADMIN)
     session.add(membership)
     await session.commit()
-    return await get_project(session, membership)
+    return await get_project(session, project.id, Role.ADMIN)
 
 
-async def update_project(
-    session: AsyncSession, admin: MembershipRecord, body: ProjectUpdate
-) -> Project:
-    project = await session.get_one(ProjectRecord, admin.project_id)
+async def update_project(session: AsyncSession, project_id: UUID, body: ProjectUpdate) -> Project:
+    project = await session.get_one(ProjectRecord, project_id)
     if body.name is not None:
         project.name = body.name
     if body.extent is not None:
         project.extent = list(body.extent)
     await session.commit()
-    return await get_project(session, admin)
+    return await get_project(session, project_id, Role.ADMIN)

@@ -1,14 +1,14 @@
-"""Reads surveys as dictionaries with ids as text. Objects for each row would dominate a pull."""
+"""Reads surveys as dictionaries in the API's shape. Objects for each row would dominate a pull."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import Text, bindparam
+from sqlalchemy import ColumnElement, Label, Select, SQLColumnExpression, Text, bindparam, select
 from sqlalchemy.orm import aliased
-from sqlmodel import cast, col, func, select
+from sqlmodel import cast, col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.attachments.models import AttachmentRecord
 from app.attachments.schemas import get_remote_url
@@ -19,58 +19,70 @@ from app.surveys.schemas import HistoryEntry, Survey
 
 JsonObject = dict[str, Any]
 
+
+def _convert_to_naive_utc(timestamp: SQLColumnExpression[datetime]) -> ColumnElement[datetime]:
+    """The driver reads a naive time several times faster. `serialize_json` restores the zone."""
+    return func.timezone("UTC", timestamp)
+
+
 Reviewer = aliased(UserRecord)
 IS_CURRENT_SUBMISSION = col(SubmissionRecord.id) == SurveyRecord.submission_id
 
-SUBMISSION_COLUMNS = {
-    "submissionId": cast(SubmissionRecord.id, Text),
-    "formVersion": col(SubmissionRecord.form_version),
-    "siteLabel": col(SubmissionRecord.site_label),
-    "location": cast(SubmissionRecord.location, Text),
-    "answers": cast(SubmissionRecord.answers, Text),
-    "attachments": col(SubmissionRecord.attachments),
-    "createdAt": col(SubmissionRecord.created_at),
-    "updatedAt": col(SubmissionRecord.updated_at),
-    "submittedAt": col(SubmissionRecord.submitted_at),
-    "receivedAt": col(SubmissionRecord.received_at),
-}
-REJECTION_COLUMNS = {
-    "reason": col(RejectionRecord.reason),
-    "rejectedAt": col(RejectionRecord.rejected_at),
-    "rejectedByName": col(Reviewer.name),
-}
-SURVEY_COLUMNS = {
-    "id": cast(SurveyRecord.id, Text),
-    "projectId": cast(SurveyRecord.project_id, Text),
-    "formId": cast(SurveyRecord.form_id, Text),
-    "authorId": cast(SurveyRecord.author_id, Text),
-    "authorName": col(UserRecord.name),
-    "status": col(SurveyRecord.status),
-    "missingAttachmentIds": func.to_json(SurveyRecord.missing_attachment_ids),
-    "changeNumber": col(SurveyRecord.change_number),
-}
-
-
-def _select_submissions(extra_columns: dict[str, Any]) -> Select[Any]:
-    columns: dict[str, Any] = {**extra_columns, **SUBMISSION_COLUMNS, **REJECTION_COLUMNS}
-    statement: Select[Any] = Select(*(column.label(key) for key, column in columns.items()))
-    return (
-        statement.select_from(SubmissionRecord)
-        .outerjoin(RejectionRecord)
-        .outerjoin(Reviewer, col(Reviewer.id) == RejectionRecord.rejected_by_id)
+# A JSON array, or null.
+REJECTION_VALUES = (
+    select(
+        func.json_build_array(
+            RejectionRecord.reason,
+            _convert_to_naive_utc(col(RejectionRecord.rejected_at)),
+            Reviewer.name,
+        )
     )
-
-
+    .join_from(RejectionRecord, Reviewer)
+    .where(col(RejectionRecord.submission_id) == SubmissionRecord.id)
+    .scalar_subquery()
+)
+SURVEY_COLUMNS: tuple[Label[Any], ...] = (
+    col(SurveyRecord.change_number).label("changeNumber"),
+    cast(SurveyRecord.id, Text).label("id"),
+    cast(SurveyRecord.author_id, Text).label("authorId"),
+    col(UserRecord.name).label("authorName"),
+    cast(SurveyRecord.project_id, Text).label("projectId"),
+    cast(SurveyRecord.form_id, Text).label("formId"),
+    cast(SurveyRecord.status, Text).label("status"),
+    func.to_json(SurveyRecord.missing_attachment_ids).label("missingAttachmentIds"),
+)
+SUBMISSION_COLUMNS: tuple[Label[Any], ...] = (
+    REJECTION_VALUES.label("rejection"),
+    col(SubmissionRecord.form_version).label("formVersion"),
+    col(SubmissionRecord.attachments).label("attachments"),
+    cast(SubmissionRecord.id, Text).label("submissionId"),
+    col(SubmissionRecord.site_label).label("siteLabel"),
+    cast(SubmissionRecord.location, Text).label("location"),
+    cast(SubmissionRecord.answers, Text).label("answers"),
+    _convert_to_naive_utc(col(SubmissionRecord.created_at)).label("createdAt"),
+    _convert_to_naive_utc(col(SubmissionRecord.updated_at)).label("updatedAt"),
+    _convert_to_naive_utc(col(SubmissionRecord.submitted_at)).label("submittedAt"),
+    _convert_to_naive_utc(col(SubmissionRecord.received_at)).label("receivedAt"),
+)
 SELECT_SURVEYS = (
-    _select_submissions(SURVEY_COLUMNS)
-    .join(SurveyRecord, IS_CURRENT_SUBMISSION)
+    select(*SURVEY_COLUMNS, *SUBMISSION_COLUMNS)
+    .join_from(SurveyRecord, SubmissionRecord, IS_CURRENT_SUBMISSION)
     .join(UserRecord, col(UserRecord.id) == SurveyRecord.author_id)
 )
-SELECT_SURVEY = SELECT_SURVEYS.where(SurveyRecord.id == bindparam("survey_id"))
+SELECT_SURVEY = SELECT_SURVEYS.where(col(SurveyRecord.id) == bindparam("survey_id"))
+SELECT_HISTORY = (
+    select(*SUBMISSION_COLUMNS)
+    .where(col(SubmissionRecord.survey_id) == bindparam("survey_id"))
+    .order_by(col(SubmissionRecord.received_at))
+)
+SELECT_MISSING_ATTACHMENTS = select(cast(AttachmentRecord.id, Text).label("id")).where(
+    col(AttachmentRecord.survey_id) == bindparam("survey_id"),
+    col(AttachmentRecord.stored_at).is_(None),
+)
 
 
 async def fetch_rows(
-    session: AsyncSession, statement: Select[Any], **parameters: object
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], **parameters: object
 ) -> list[JsonObject]:
     result = await execute_statement(session, statement, parameters)
     keys = [str(key) for key in result.keys()]  # noqa: SIM118  (A result is not a dictionary.)
@@ -78,14 +90,19 @@ async def fetch_rows(
 
 
 def build_submission_json(row: JsonObject, missing_ids: list[str]) -> JsonObject:
-    """Complete a row of `_select_submissions`, in place, to the shape of `HistoryEntry`."""
+    """Complete a row of `SUBMISSION_COLUMNS`, in place, to the shape of `HistoryEntry`."""
     row["location"] = orjson.Fragment(row["location"])
     row["answers"] = orjson.Fragment(row["answers"])
     for entry in row["attachments"]:
         entry["remoteUrl"] = None if entry["id"] in missing_ids else get_remote_url(entry["id"])
-    rejection = {key: row.pop(key) for key in REJECTION_COLUMNS}
-    rejection["submissionId"] = row["submissionId"]
-    row["rejection"] = rejection if rejection["rejectedAt"] else None
+    if row["rejection"] is not None:
+        reason, rejected_at, rejected_by_name = row["rejection"]
+        row["rejection"] = {
+            "submissionId": row["submissionId"],
+            "reason": reason,
+            "rejectedAt": datetime.fromisoformat(rejected_at),
+            "rejectedByName": rejected_by_name,
+        }
     return row
 
 
@@ -96,7 +113,7 @@ def build_survey_json(row: JsonObject) -> JsonObject:
 
 
 def serialize_json(value: JsonObject) -> bytes:
-    return orjson.dumps(value, option=orjson.OPT_UTC_Z)
+    return orjson.dumps(value, option=orjson.OPT_NAIVE_UTC | orjson.OPT_UTC_Z)
 
 
 async def get_survey(session: AsyncSession, survey_id: UUID) -> Survey:
@@ -106,18 +123,8 @@ async def get_survey(session: AsyncSession, survey_id: UUID) -> Survey:
 
 async def list_history(session: AsyncSession, survey_id: UUID) -> list[HistoryEntry]:
     """Return every submission of a survey, oldest first."""
-    rows = await fetch_rows(
-        session,
-        _select_submissions({})
-        .where(SubmissionRecord.survey_id == survey_id)
-        .order_by(col(SubmissionRecord.received_at)),
-    )
-    missing_ids = list(
-        await session.exec(
-            select(cast(AttachmentRecord.id, Text)).where(
-                AttachmentRecord.survey_id == survey_id, col(AttachmentRecord.stored_at).is_(None)
-            )
-        )
-    )
+    rows = await fetch_rows(session, SELECT_HISTORY, survey_id=survey_id)
+    missing_rows = await fetch_rows(session, SELECT_MISSING_ATTACHMENTS, survey_id=survey_id)
+    missing_ids = [row["id"] for row in missing_rows]
     entries = [build_submission_json(row, missing_ids) for row in rows]
     return [HistoryEntry.model_validate_json(serialize_json(entry)) for entry in entries]

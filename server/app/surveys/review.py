@@ -52,7 +52,8 @@ async def search_surveys(session: AsyncSession, project_id: UUID, query: ReviewQ
 
 
 def _format_cursor(survey: JsonObject) -> str:
-    return f"{(survey['receivedAt'] - EPOCH) // MICROSECOND}_{UUID(survey['id']).hex}"
+    received_at = survey["receivedAt"].replace(tzinfo=UTC)
+    return f"{(received_at - EPOCH) // MICROSECOND}_{UUID(survey['id']).hex}"
 
 
 def _parse_cursor(cursor: str) -> tuple[datetime, UUID]:

@@ -12,9 +12,11 @@ from shapely.affinity import translate
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.attachments.service import list_expected_files, mark_attachment_stored, write_attachment
+from app.attachments.service import FileIdentity, mark_attachment_stored, write_attachment
+from app.auth.caller import Caller, Membership
 from app.auth.models import UserRecord
 from app.forms.schemas import FieldType, Form, list_fields
+from app.projects.models import Role
 from app.schemas import Location, Schema
 from app.storage import Storage
 from app.surveys.models import RejectionRecord, SubmissionRecord, SurveyRecord
@@ -73,10 +75,10 @@ async def seed_survey(
     submission, attachments = _build_submission(demo, form)
     await _submit_backdated(session, author, survey_id, submission)
     for attachment in attachments[: len(attachments) - demo.missing_attachment_count]:
-        content = BytesIO(attachment.content)
-        expected_files = await list_expected_files(session, survey_id)
-        write_attachment(storage, expected_files, attachment.entry.id, content)
-        await mark_attachment_stored(session, survey_id, attachment.entry.id)
+        entry = attachment.entry
+        expected_files = {entry.id: FileIdentity(entry.bytes, entry.sha256)}
+        write_attachment(storage, expected_files, entry.id, BytesIO(attachment.content))
+        await mark_attachment_stored(session, survey_id, entry.id)
     if demo.rejection_reason:
         await _reject_backdated(session, admin, survey_id, submission, demo.rejection_reason)
     if demo.corrected_answers:
@@ -146,7 +148,9 @@ def _add_jitter(point: Point, random: Random) -> Point:
 async def _submit_backdated(
     session: AsyncSession, author: UserRecord, survey_id: UUID, submission: SurveySubmission
 ) -> None:
-    await submit_survey(session, author, survey_id, submission)
+    membership = Membership(submission.project_id, Role.SURVEYOR, removed_at=None)
+    caller = Caller(author.id, author.name, {submission.project_id: membership})
+    await submit_survey(session, caller, survey_id, submission)
     for statement in (
         update(SurveyRecord).where(col(SurveyRecord.id) == survey_id),
         update(SubmissionRecord).where(col(SubmissionRecord.id) == submission.submission_id),
