@@ -46,7 +46,6 @@ UNCOMPRESSED_CONTENT_TYPES = (
     "application/pdf",
     "application/zip",
     "image/*",
-    "text/csv",
 )
 
 

@@ -7,7 +7,8 @@ from datetime import datetime
 from typing import IO
 
 from app.exports.snapshot import read_batches
-from app.exports.table import Cell, SurveyTable
+from app.exports.table import USER_TEXT_HEADERS, Cell, SurveyTable
+from app.forms.schemas import FieldType, FormField
 
 _TEXT_THAT_SPREADSHEETS_CONVERT = re.compile(
     r"""
@@ -21,8 +22,10 @@ _TEXT_THAT_SPREADSHEETS_CONVERT = re.compile(
 
 def generate_survey_csv(table: SurveyTable, snapshot: IO[bytes]) -> Iterator[bytes]:
     yield encode_csv_header(table.headers)
+    escaped_indexes = _list_escaped_indexes(table)
     for rows in read_batches(snapshot):
-        yield encode_csv_rows(table.build_cells(row, format_csv_time) for row in rows)
+        cell_rows = (table.build_cells(row, format_csv_time) for row in rows)
+        yield _write_rows(_escape_cells(cells, escaped_indexes) for cells in cell_rows)
 
 
 def encode_csv_header(headers: list[str]) -> bytes:
@@ -31,16 +34,40 @@ def encode_csv_header(headers: list[str]) -> bytes:
 
 
 def encode_csv_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
-    text = io.StringIO()
-    csv.writer(text).writerows(map(_escape_cells, rows))
-    return text.getvalue().encode()
+    return _write_rows(_escape_cells(cells, range(len(cells))) for cells in rows)
 
 
 def format_csv_time(time: datetime) -> str:
     """Omit the offset, with which Excel would read the time as text."""
-    return time.isoformat(" ")[: len("YYYY-MM-DD HH:MM:SS")]
+    return f"{time.date().isoformat()} {time.time().isoformat('seconds')}"
 
 
-def _escape_cells(cells: Sequence[Cell]) -> list[Cell]:
-    match_text = _TEXT_THAT_SPREADSHEETS_CONVERT.match
-    return [f"'{cell}" if isinstance(cell, str) and match_text(cell) else cell for cell in cells]
+def _write_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
+    text = io.StringIO()
+    csv.writer(text).writerows(rows)
+    return text.getvalue().encode()
+
+
+def _escape_cells(cells: Sequence[Cell], indexes: Iterable[int]) -> list[Cell]:
+    escaped_cells = list(cells)
+    for index in indexes:
+        cell = cells[index]
+        if isinstance(cell, str) and _TEXT_THAT_SPREADSHEETS_CONVERT.match(cell):
+            escaped_cells[index] = f"'{cell}"
+    return escaped_cells
+
+
+def _list_escaped_indexes(table: SurveyTable) -> list[int]:
+    """The other columns hold numbers, dates, fixed text or options that need no escape."""
+    field_headers = [
+        header
+        for header, fields in table.fields_by_header.items()
+        if any(map(_can_need_escape, fields))
+    ]
+    return [table.headers.index(header) for header in USER_TEXT_HEADERS + field_headers]
+
+
+def _can_need_escape(field: FormField) -> bool:
+    return field.type == FieldType.TEXT or any(
+        map(_TEXT_THAT_SPREADSHEETS_CONVERT.match, field.options)
+    )

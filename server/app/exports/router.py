@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
+from app.compression import AcceptsGzip
 from app.database import SessionDep
 from app.exports import service
 from app.exports.estimate import estimate_export
@@ -41,8 +42,9 @@ async def export_form(
     storage: StorageDep,
     form: AdminForm,
     query: Annotated[ExportQuery, Query()],
+    accepts_gzip: AcceptsGzip,
 ) -> StreamingResponse:
-    return await service.export_form(session, storage, form, query)
+    return await service.export_form(session, storage, form, query, accepts_gzip)
 
 
 @router.get("/surveys/{survey_id}/report", response_class=PdfResponse)

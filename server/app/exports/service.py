@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from fastapi.responses import StreamingResponse
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.compression import GZIP_HEADERS, compress_chunks
 from app.exports import queries
 from app.exports.csv_format import generate_survey_csv
 from app.exports.file_names import build_download_headers
@@ -25,7 +26,11 @@ MEDIA_TYPES = {
 
 
 async def export_form(
-    session: AsyncSession, storage: Storage, form: FormRecord, query: ExportQuery
+    session: AsyncSession,
+    storage: Storage,
+    form: FormRecord,
+    query: ExportQuery,
+    accepts_gzip: bool,
 ) -> StreamingResponse:
     form_version = await session.get_one(FormVersionRecord, (form.id, form.version))
     survey_filter = queries.build_survey_filter(form.id, query)
@@ -35,11 +40,12 @@ async def export_form(
     fields_by_version = await queries.list_fields_by_version(session, form.id)
     table = SurveyTable(fields_by_version, ZoneInfo(query.time_zone))
     export_date = datetime.now(table.time_zone).date()
-    return StreamingResponse(
-        _generate_content(query.format, table, snapshot, storage),
-        media_type=MEDIA_TYPES[query.format],
-        headers=build_download_headers(form_version.name, f" {export_date}.{query.format}"),
-    )
+    content = _generate_content(query.format, table, snapshot, storage)
+    headers = build_download_headers(form_version.name, f" {export_date}.{query.format}")
+    if accepts_gzip and query.format != ExportFormat.ZIP:
+        content = compress_chunks(content)
+        headers |= GZIP_HEADERS
+    return StreamingResponse(content, media_type=MEDIA_TYPES[query.format], headers=headers)
 
 
 def _generate_content(

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from datetime import datetime
+from itertools import chain
 from zoneinfo import ZoneInfo
 
 from app.exports.snapshot import SurveyRow
@@ -19,8 +20,11 @@ TRAILING_HEADERS = [
     "Form version",
     "Survey ID",
 ]
+USER_TEXT_HEADERS = ["Site", "Author", "Rejection reason"]
 LOCATION_SUFFIXES = {"lat": "latitude", "lon": "longitude", "accuracyM": "accuracy in m"}
 OPTION_SEPARATOR = "; "
+# Answers to these fields are cells as they are stored.
+TEXT_TYPES = {FieldType.TEXT, FieldType.SINGLE_CHOICE, FieldType.DATE}
 
 
 class SurveyTable:
@@ -28,17 +32,20 @@ class SurveyTable:
 
     def __init__(self, fields_by_version: list[list[FormField]], time_zone: ZoneInfo) -> None:
         labels_by_key: dict[str, str] = {}
-        for fields in fields_by_version:
-            for field in fields:
-                for key, label in _get_field_columns(field).items():
-                    labels_by_key.setdefault(key, label)
+        fields_by_key: dict[str, list[FormField]] = {}
+        for field in chain(*fields_by_version):
+            for key, label in _get_field_columns(field).items():
+                labels_by_key.setdefault(key, label)
+                fields_by_key.setdefault(key, []).append(field)
+        field_headers = _deduplicate_labels(list(labels_by_key.values()))
         self.time_zone = time_zone
-        self.headers = [
-            *LEADING_HEADERS,
-            *_deduplicate_labels(list(labels_by_key.values())),
-            *TRAILING_HEADERS,
-        ]
+        self.headers = [*LEADING_HEADERS, *field_headers, *TRAILING_HEADERS]
+        # Every version of the field that fills a column.
+        self.fields_by_header = dict(zip(field_headers, fields_by_key.values(), strict=True))
         self._labels_by_key = labels_by_key
+        self._non_text_ids = {
+            field.id for field in chain(*fields_by_version) if field.type not in TEXT_TYPES
+        }
 
     def build_cells(self, row: SurveyRow, format_time: Callable[[datetime], str]) -> list[Cell]:
         return [
@@ -49,7 +56,7 @@ class SurveyTable:
             row.location["lat"],
             row.location["lon"],
             row.location["accuracyM"],
-            *map(_flatten_answers(row).get, self._labels_by_key),
+            *map(_flatten_answers(row, self._non_text_ids).get, self._labels_by_key),
             row.rejection_reason,
             len(row.missing_attachment_ids),
             format_time(self._convert_time(row.created_at)),
@@ -78,16 +85,16 @@ def _get_field_columns(field: FormField) -> dict[str, str]:
     return {field.id: field.label}
 
 
-def _flatten_answers(row: SurveyRow) -> dict[str, Cell]:
-    cells: dict[str, Cell] = dict(row.answers)
-    for field_id, answer in row.answers.items():
-        if isinstance(answer, str):
-            continue
+def _flatten_answers(row: SurveyRow, non_text_ids: set[str]) -> dict[str, Cell]:
+    cells: dict[str, Cell] = row.answers.copy()
+    for field_id in non_text_ids:
+        answer = row.answers.get(field_id)
         if isinstance(answer, list):
             cells[field_id] = OPTION_SEPARATOR.join(answer)
         elif isinstance(answer, dict):
             del cells[field_id]
-            cells.update({f"{field_id}/{member}": value for member, value in answer.items()})
+            for member, value in answer.items():
+                cells[f"{field_id}/{member}"] = value
         elif isinstance(answer, float) and answer.is_integer() and abs(answer) < 2**53:
             cells[field_id] = int(answer)
     for field_id in set(row.attachment_field_ids):

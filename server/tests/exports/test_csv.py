@@ -6,6 +6,7 @@ from tests.exports.readers import read_csv
 from tests.support.factories import (
     build_entry,
     build_submission,
+    create_account,
     create_form,
     create_survey,
     put_survey,
@@ -81,6 +82,63 @@ def test_formula_in_a_header_or_site_label_stays_text(client, admin, export_rows
     create_survey(client, admin, form, siteLabel="=B1")
 
     assert export_rows(form)[0].items() >= {"'=A1": "", "Site": "'=B1"}.items()
+
+
+@pytest.mark.parametrize(
+    ("field_type", "answer", "expected"),
+    [("single_choice", "1-5", "'1-5"), ("multi_choice", ["=A1", "None"], "'=A1; None")],
+)
+def test_option_that_a_spreadsheet_converts_stays_text(
+    client, admin, export_rows, field_type, answer, expected
+):
+    field = build_field("a", "Answer", field_type, options=["None", "1-5", "=A1"])
+    form = create_form(client, admin, [field])
+    create_survey(client, admin, form, answers={"a": answer})
+
+    assert export_rows(form)[0]["Answer"] == expected
+
+
+def test_formula_stays_text_after_its_field_becomes_a_number(
+    client, admin, export_rows, publish_version
+):
+    form = create_form(client, admin, [build_field("a", "Storeys")])
+    create_survey(client, admin, form, answers={"a": "=1+1"})
+    publish_version(form, [build_field("a", "Storeys", "number")])
+
+    assert export_rows(form)[0]["Storeys"] == "'=1+1"
+
+
+def test_formula_in_an_author_name_or_rejection_reason_stays_text(
+    client, session, project, admin, form, export_rows
+):
+    author = create_account(session, project, name="=A1")
+    reject_survey(client, admin, create_survey(client, author, form), "=B1")
+
+    assert export_rows(form)[0].items() >= {"Author": "'=A1", "Rejection reason": "'=B1"}.items()
+
+
+def test_options_are_joined_after_their_field_becomes_text(
+    client, admin, export_rows, publish_version
+):
+    field = build_field("a", "Damage", "multi_choice", options=["Shed", "Tank"])
+    form = create_form(client, admin, [field])
+    create_survey(client, admin, form, answers={"a": ["Shed", "Tank"]})
+    publish_version(form, [build_field("a", "Damage")])
+
+    assert export_rows(form)[0]["Damage"] == "Shed; Tank"
+
+
+@pytest.mark.parametrize(("accepted", "expected_encoding"), [("gzip", "gzip"), ("identity", None)])
+def test_export_uses_the_accepted_encoding(client, admin, form, accepted, expected_encoding):
+    create_survey(client, admin, form)
+
+    response = client.get(
+        f"/forms/{form['id']}/export?format=csv",
+        headers=admin.headers | {"Accept-Encoding": accepted},
+    )
+
+    assert response.headers.get("Content-Encoding") == expected_encoding
+    assert len(read_csv(response.content)) == 1
 
 
 def test_gps_answer_has_numeric_columns(client, admin, export_rows):
