@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ApiClient } from './client';
 import { assertResponseShape } from './responses';
 import type { Survey, SurveyPage, SurveySubmission } from './types';
 
-/** Small enough that parsing and storing one page does not freeze the screen. */
-export const PULL_PAGE_SIZE = 100;
+/** Each page costs a round trip, and parsing one must not freeze the screen. */
+export const PULL_PAGE_SIZE = 500;
 
 const confirmationSchema = z.object({
   submissionId: z.string(),

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { PULL_PAGE_SIZE } from '../../src/api/submissions';
+import { SURVEYS_PER_TRANSACTION } from '../../src/services/sync/surveyPull';
 import { buildField, buildPhotoField, buildStep } from '../factories/forms';
-import { createTestContext, signInOnNewPhone } from '../support/testContext';
+import { createTestContext, getSqlConnection, signInOnNewPhone } from '../support/testContext';
 import {
   ATTACHMENT_UPLOAD,
   countRequests,
@@ -24,21 +25,28 @@ import {
   syncTestSurvey,
 } from './syncSteps';
 
+/** Stores a teammate's surveys on the server, for the context's next pull. */
+async function createRemoteSurveys(surveyCount) {
+  const context = await createTestContext();
+  const { fakeServer, projectId } = context;
+  const teammate = await signInOnNewPhone(context, fakeServer.addUser(projectId));
+  const { id: firstSurveyId } = await syncTestSurvey(teammate);
+  range(surveyCount - 1).forEach(() =>
+    fakeServer.state.recordChange({
+      ...fakeServer.state.surveys.get(firstSurveyId),
+      id: randomUUID(),
+    }),
+  );
+  return { context, teammate, firstSurveyId };
+}
+
 describe('a pull of two pages', () => {
   const SURVEY_COUNT = PULL_PAGE_SIZE + 1;
 
   /** Starts a run that has stored the first page and is waiting for the second. */
   async function startPull() {
-    const context = await createTestContext();
-    const { fakeServer, projectId } = context;
-    const teammate = await signInOnNewPhone(context, fakeServer.addUser(projectId));
-    const { id: firstSurveyId } = await syncTestSurvey(teammate);
-    range(SURVEY_COUNT - 1).forEach(() =>
-      fakeServer.state.recordChange({
-        ...fakeServer.state.surveys.get(firstSurveyId),
-        id: randomUUID(),
-      }),
-    );
+    const { context, teammate, firstSurveyId } = await createRemoteSurveys(SURVEY_COUNT);
+    const { fakeServer } = context;
     fakeServer.interceptNextRequest(SURVEY_PULL, (processRequest) => processRequest());
     const secondPage = holdNextRequest(fakeServer, SURVEY_PULL);
     const run = runSync(context);
@@ -77,6 +85,36 @@ describe('a pull of two pages', () => {
 
     expect(await listSiteLabels(context)).toHaveLength(SURVEY_COUNT + 1);
     expect(await getLocalSurvey(context, firstSurveyId)).toMatchObject({ status: 'rejected' });
+  });
+});
+
+describe('a page whose last transaction fails', () => {
+  const SURVEY_COUNT = SURVEYS_PER_TRANSACTION + 1;
+
+  async function interruptPull() {
+    const { context } = await createRemoteSurveys(SURVEY_COUNT);
+    const { sqlite } = getSqlConnection(context);
+    sqlite.exec(`
+      CREATE TRIGGER fail_insert BEFORE INSERT ON surveys
+      WHEN (SELECT count(*) FROM surveys) = ${SURVEYS_PER_TRANSACTION}
+      BEGIN SELECT RAISE(ABORT, 'injected'); END`);
+    await runSync(context);
+    sqlite.exec('DROP TRIGGER fail_insert');
+    return context;
+  }
+
+  it('keeps the surveys of its earlier transactions', async () => {
+    const context = await interruptPull();
+
+    expect(await listSiteLabels(context)).toHaveLength(SURVEYS_PER_TRANSACTION);
+  });
+
+  it('is stored whole by the next run', async () => {
+    const context = await interruptPull();
+
+    await runSync(context);
+
+    expect(await listSiteLabels(context)).toHaveLength(SURVEY_COUNT);
   });
 });
 

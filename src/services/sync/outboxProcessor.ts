@@ -1,4 +1,5 @@
-import { groupBy, partition } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import { isAttemptDue } from '../../core/sync/retryPolicy';
 import { listPendingItems, type OutboxItem } from '../../database/repositories/outbox';

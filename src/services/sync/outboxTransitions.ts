@@ -1,5 +1,5 @@
 // The state changes of a queued survey. Each function runs inside its caller's transaction.
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Survey } from '../../api/types';
 import type { AppErrorCode } from '../../core/errors';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { SurveySubmission } from '../../api/types';
 import type { LocalAttachment, LocalSurvey } from '../../core/surveys/survey';

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit/array/chunk';
+
 import { fetchFormVersion } from '../../api/forms';
 import { fetchChangedSurveys } from '../../api/submissions';
 import type { Survey, SurveyPage } from '../../api/types';
@@ -8,6 +10,9 @@ import { getPullCursor, updateProjectState } from '../../database/repositories/p
 import { listSyncStates } from '../../database/repositories/surveys';
 import type { ServiceContext } from '../serviceContext';
 import { applyRemoteSurveys } from './remoteSurveys';
+
+/** An autosave waits for the transaction in progress. */
+export const SURVEYS_PER_TRANSACTION = 100;
 
 async function pullMissingFormVersions(
   { api, database }: ServiceContext,
@@ -24,38 +29,42 @@ async function pullMissingFormVersions(
   }
 }
 
-async function storePage(
+async function storeSurveys(
   context: ServiceContext,
   transaction: Executor,
-  projectId: string,
-  page: SurveyPage,
+  surveys: Survey[],
 ): Promise<void> {
   const localCopies = await listSyncStates(
     transaction,
-    page.items.map((survey) => survey.id),
+    surveys.map((survey) => survey.id),
   );
   const localCopiesById = new Map(localCopies.map((copy) => [copy.id, copy]));
   await applyRemoteSurveys(
     context,
     transaction,
-    page.items.filter((survey) => canReplaceLocalCopy(localCopiesById.get(survey.id), survey)),
+    surveys.filter((survey) => canReplaceLocalCopy(localCopiesById.get(survey.id), survey)),
   );
-  await updateProjectState(transaction, projectId, { pullCursor: page.nextCursor });
 }
 
-/** Stores the project's changed surveys. Each page and its cursor commit together. */
+async function storePage(context: ServiceContext, { items }: SurveyPage): Promise<void> {
+  const { database, changes } = context;
+  await pullMissingFormVersions(context, items);
+  for (const surveys of chunk(items, SURVEYS_PER_TRANSACTION)) {
+    await database.runTransaction((transaction) => storeSurveys(context, transaction, surveys));
+    changes.notifyListeners('surveys', 'attachments', 'outbox');
+  }
+}
+
+/** Stores the project's changed surveys. An interrupted page is pulled and stored again. */
 export async function pullSurveys(context: ServiceContext, projectId: string): Promise<void> {
-  const { api, database, changes } = context;
+  const { api, database } = context;
   let hasMore = true;
   while (hasMore) {
     const cursor = await getPullCursor(database.executor, projectId);
     const page = await fetchChangedSurveys(api, projectId, cursor);
     if (page.nextCursor !== cursor) {
-      await pullMissingFormVersions(context, page.items);
-      await database.runTransaction((transaction) =>
-        storePage(context, transaction, projectId, page),
-      );
-      changes.notifyListeners('surveys', 'attachments', 'outbox');
+      await storePage(context, page);
+      await updateProjectState(database.executor, projectId, { pullCursor: page.nextCursor });
     }
     hasMore = page.hasMore;
   }
