@@ -24,13 +24,13 @@ FIRST_INVITE_LIFETIME = timedelta(days=7)
 
 async def run_create_project(session: AsyncSession, arguments: argparse.Namespace) -> None:
     body = ProjectCreate(name=arguments.name, extent=arguments.extent)
-    project = await add_project(session, body)
+    await add_project(session, body)
     expires_at = get_utc_now() + FIRST_INVITE_LIFETIME
     invite = await add_invite(
-        session, project.id, InviteCreate(role=Role.ADMIN, max_uses=1, expires_at=expires_at)
+        session, body.project_id, InviteCreate(role=Role.ADMIN, max_uses=1, expires_at=expires_at)
     )
     await session.commit()
-    print(f'Created project "{project.name}".')
+    print(f'Created project "{body.name}".')
     print(f"Admin invite code, valid for one use within {FIRST_INVITE_LIFETIME.days} days:")
     print(invite.code)
 

@@ -17,10 +17,13 @@ from sqlalchemy import (
     Executable,
     PoolProxiedConnection,
     make_url,
+    true,
 )
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.util import await_, immutabledict
+from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -106,6 +109,12 @@ async def execute_statement(
     """
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+async def insert_if_absent(session: AsyncSession, record: SQLModel) -> bool:
+    """Return False if the key exists. Waits for a concurrent insert of the same key."""
+    statement = insert(type(record)).values(record.model_dump()).on_conflict_do_nothing()
+    return bool(await session.scalar(statement.returning(true())))
 
 
 async def release_connection(session: AsyncSession) -> None:

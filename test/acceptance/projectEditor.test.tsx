@@ -4,6 +4,7 @@ import { fillField, pressButton } from '../pages/controls';
 import { fillExtent } from '../pages/formBuilderPage';
 import { dragMapTo, layOutMap } from '../pages/mapPage';
 import { launchFormList, launchWithLayer } from '../support/launchFormList';
+import { dropResponse } from '../sync/faults';
 
 describe('projects', () => {
   it('creates a project with a typed extent', async () => {
@@ -19,6 +20,21 @@ describe('projects', () => {
       name: 'Stony Range fire',
       extent: [149, -36.5, 149.5, -36],
     });
+  });
+
+  it('creates one project when its response is lost and the admin tries again', async () => {
+    const { fakeServer } = await launchFormList();
+    await pressButton('New project');
+    await fillField('Project name', 'Stony Range fire');
+    await fillExtent({ North: '-36', South: '-36.5', West: '149', East: '149.5' });
+    fakeServer.interceptNextRequest(/^POST \/projects$/, dropResponse);
+    await pressButton('Create project');
+    await screen.findByRole('alert');
+
+    await pressButton('Create project');
+
+    await screen.findByText('No forms yet');
+    expect(fakeServer.state.projects.size).toBe(2);
   });
 
   it('shows the new name of an edited project', async () => {

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 
 import { uploadAttachment } from '../../src/api/attachments';
 import { acceptInvite } from '../../src/api/invites';

@@ -1,7 +1,9 @@
-import { fetchForms, fetchFormVersion, updateForm } from '../../src/api/forms';
+import { randomUUID } from 'node:crypto';
+
+import { createForm, fetchForms, fetchFormVersion, updateForm } from '../../src/api/forms';
 import { fetchLayers } from '../../src/api/layers';
 import { removeMember } from '../../src/api/members';
-import { fetchProjects } from '../../src/api/projects';
+import { createProject, fetchProjects } from '../../src/api/projects';
 import { createProjectWithForm, createTestInvite } from '../support/apiSetup';
 import { type ContractServer, expectRefusal, TestProject } from './contractServer';
 
@@ -28,6 +30,16 @@ export function defineProjectTests(getServer: () => ContractServer): void {
       extent: [150.1, -35.8, 150.3, -35.6],
       role: 'surveyor',
     });
+  });
+
+  it('creates one project for concurrent requests with the same projectId', async () => {
+    const { api } = project.admin;
+    const projectsBefore = await fetchProjects(api);
+    const body = { ...projectsBefore[0], projectId: randomUUID() };
+
+    await Promise.all([createProject(api, body), createProject(api, body)]);
+
+    expect(await fetchProjects(api)).toHaveLength(projectsBefore.length + 1);
   });
 
   it('hides a project from a user who never joined it', async () => {
@@ -59,6 +71,23 @@ export function defineProjectTests(getServer: () => ContractServer): void {
 
   it('lists no layers for a new project', async () => {
     expect(await fetchLayers(project.surveyor.api, project.id)).toEqual([]);
+  });
+
+  it('creates one form for concurrent requests with the same formId', async () => {
+    const { api } = project.admin;
+    const body = { ...project.form, formId: randomUUID() };
+
+    await Promise.all([createForm(api, project.id, body), createForm(api, project.id, body)]);
+
+    expect(await fetchForms(api, project.id)).toHaveLength(2);
+  });
+
+  it('refuses to create a form again with other content', async () => {
+    const body = { ...project.form, formId: project.form.id, name: 'Renamed' };
+
+    const creation = createForm(project.admin.api, project.id, body);
+
+    await expectRefusal(creation, 409, 'form_version_conflict');
   });
 
   it('lists a changed form as a new version', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Hono } from 'hono';
 
 import type {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { cloneDeep } from 'es-toolkit/object';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { Hono } from 'hono';
 
 import type { ErrorCode, Form, Invite, Role } from '../../src/api/types';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Context, Hono } from 'hono';
 
 import type { FormCreate, FormTemplate, FormUpdate } from '../../src/api/types';
@@ -58,8 +58,17 @@ export function addFormRoutes(app: Hono, state: ServerState): void {
     const { projectId } = context.req.param();
     requireAdmin(state, context, projectId);
     const body = await readFormBody(state, context, projectId);
-    const form = { ...body, id: randomUUID(), projectId, updatedAt: new Date().toISOString() };
-    return context.json(state.addFormVersion(form), 201);
+    const id = (await context.req.json<FormCreate>()).formId ?? randomUUID();
+    const form =
+      state.formVersions.get(id)?.at(-1) ??
+      state.addFormVersion({ ...body, id, projectId, updatedAt: new Date().toISOString() });
+    if (form.projectId !== projectId) {
+      throw new ResponseError(409, 'id_conflict');
+    }
+    if (!isEqual(getComparedValues(body), getComparedValues(form))) {
+      throw new ResponseError(409, 'form_version_conflict');
+    }
+    return context.json(form, 201);
   });
 
   app.put('/forms/:formId', async (context) => {

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { uniq } from 'es-toolkit/array';
-import { attempt } from 'es-toolkit/util';
+import { uniq } from 'es-toolkit/array/uniq';
+import { attempt } from 'es-toolkit/util/attempt';
 import type { Context, Hono } from 'hono';
 
 import type { Layer, LayerUpdate } from '../../src/api/types';

@@ -26,8 +26,12 @@ function saveProject(state: ServerState, project: Omit<Project, 'role'>): Projec
 export function addProjectRoutes(app: Hono, state: ServerState): void {
   app.post('/projects', async (context) => {
     const user = requireAnyProjectAdmin(state, context);
-    const body = await context.req.json<ProjectCreate>();
-    const project = saveProject(state, { ...body, id: randomUUID() });
+    const { projectId, ...values } = await context.req.json<ProjectCreate>();
+    const id = projectId ?? randomUUID();
+    if (state.projects.has(id) && user.roles.get(id) !== 'admin') {
+      throw new ResponseError(409, 'id_conflict');
+    }
+    const project = saveProject(state, { ...values, id });
     user.roles.set(project.id, 'admin');
     return context.json(project, 201);
   });

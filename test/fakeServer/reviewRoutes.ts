@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Context, Hono } from 'hono';
 
 import type { FieldSummary, Form, FormField, Survey } from '../../src/api/types';

@@ -24,6 +24,7 @@ async def list_forms(session: SessionDep, member: ProjectMember) -> list[Form]:
 
 @router.post("/projects/{project_id}/forms", status_code=201)
 async def create_form(body: FormCreate, session: SessionDep, admin: ProjectAdmin) -> Form:
+    """Repeating a `formId` with the same content returns that form instead of another."""
     return await service.create_form(session, admin.project_id, body)
 
 

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, field_validator
 
@@ -62,7 +62,7 @@ class FormStep(Schema):
     fields: list[FormField] = Field(max_length=limits.MAX_FIELDS_PER_FORM)
 
 
-class FormCreate(Schema):
+class FormContent(Schema):
     name: Name
     steps: list[FormStep] = Field(max_length=limits.MAX_STEPS_PER_FORM)
     layer_ids: list[UUID] = Field(max_length=limits.MAX_LAYERS_PER_FORM)
@@ -74,7 +74,11 @@ class FormCreate(Schema):
         return sorted(steps, key=lambda step: step.order)
 
 
-class FormUpdate(FormCreate):
+class FormCreate(FormContent):
+    form_id: UUID = Field(default_factory=uuid4)
+
+
+class FormUpdate(FormContent):
     expected_version: PositiveInt32
 
 

@@ -7,11 +7,12 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.database import insert_if_absent
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
 from app.forms.models import FormRecord, FormVersionRecord
 from app.forms.rules import validate_form
-from app.forms.schemas import Form, FormCreate, FormUpdate, parse_steps
+from app.forms.schemas import Form, FormContent, FormCreate, FormUpdate, parse_steps
 from app.layers.models import FormLayerRecord, LayerRecord
 
 LINKED_LAYER_IDS = func.array(
@@ -42,10 +43,20 @@ async def get_form(session: AsyncSession, form_id: UUID, version: int) -> Form:
 
 async def create_form(session: AsyncSession, project_id: UUID, body: FormCreate) -> Form:
     validate_form(body.steps)
-    form = FormRecord(project_id=project_id, version=0, published=body.published)
-    session.add(form)
-    await session.flush()
-    return await _commit_next_version(session, form, body)
+    is_new = await insert_if_absent(
+        session,
+        FormRecord(id=body.form_id, project_id=project_id, version=0, published=body.published),
+    )
+    form = await session.get_one(FormRecord, body.form_id)
+    if is_new:
+        return await _commit_next_version(session, form, body)
+    if form.project_id != project_id:
+        raise ApiError(409, ErrorCode.ID_CONFLICT, f"formId={form.id} belongs to another project")
+    current = await get_form(session, form.id, form.version)
+    if not _is_unchanged(current, body):
+        detail = f"formId={form.id} exists with other content"
+        raise ApiError(409, ErrorCode.FORM_VERSION_CONFLICT, detail)
+    return current
 
 
 async def update_form(session: AsyncSession, form: FormRecord, body: FormUpdate) -> Form:
@@ -92,7 +103,7 @@ async def _query_forms(session: AsyncSession, *conditions: ColumnElement[bool]) 
     ]
 
 
-def _is_unchanged(current: Form, body: FormUpdate) -> bool:
+def _is_unchanged(current: Form, body: FormContent) -> bool:
     return (
         body.name == current.name
         and body.steps == current.steps
@@ -101,7 +112,7 @@ def _is_unchanged(current: Form, body: FormUpdate) -> bool:
     )
 
 
-def _add_next_version(session: AsyncSession, form: FormRecord, content: Form | FormCreate) -> None:
+def _add_next_version(session: AsyncSession, form: FormRecord, content: Form | FormContent) -> None:
     form.version += 1
     steps = [step.model_dump(mode="json") for step in content.steps]
     session.add(
@@ -109,7 +120,7 @@ def _add_next_version(session: AsyncSession, form: FormRecord, content: Form | F
     )
 
 
-async def _commit_next_version(session: AsyncSession, form: FormRecord, body: FormCreate) -> Form:
+async def _commit_next_version(session: AsyncSession, form: FormRecord, body: FormContent) -> Form:
     await _replace_layer_links(session, form, set(body.layer_ids))
     form.published = body.published
     _add_next_version(session, form, body)

@@ -1,12 +1,12 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.caller import Caller
 from app.auth.throttle import build_invite_throttle
+from app.database import insert_if_absent
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
 from app.invites.models import InviteRecord, InviteState
@@ -40,8 +40,7 @@ async def add_invite(session: AsyncSession, project_id: UUID, body: InviteCreate
             max_uses=body.max_uses,
             expires_at=body.expires_at,
         )
-        statement = insert(InviteRecord).values(invite.model_dump()).on_conflict_do_nothing()
-        if await session.scalar(statement.returning(col(InviteRecord.code))):
+        if await insert_if_absent(session, invite):
             return invite
 
 

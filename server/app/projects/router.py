@@ -30,6 +30,7 @@ async def list_projects(session: SessionDep, user: CurrentUser) -> list[Project]
 async def create_project(
     body: ProjectCreate, session: SessionDep, user: AnyProjectAdmin
 ) -> Project:
+    """Repeating a `projectId` updates that project instead of creating another."""
     return await service.create_project(session, user.id, body)
 
 

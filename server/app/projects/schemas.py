@@ -1,8 +1,8 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from app.projects.models import Role
 from app.schemas import Latitude, Longitude, Name, Schema
@@ -21,6 +21,7 @@ Extent = Annotated[BoundingBox, AfterValidator(_check_corner_order)]
 
 
 class ProjectCreate(Schema):
+    project_id: UUID = Field(default_factory=uuid4)
     name: Name
     extent: Extent
 

@@ -48,12 +48,13 @@ async def seed_if_empty(settings: Settings) -> None:
 
 
 async def _seed_project(session: AsyncSession, storage: Storage) -> None:
-    project = await add_project(session, DEMO_PROJECT)
-    await seed_invites(session, project.id)
-    [admin] = await register_accounts(session, project.id, Role.ADMIN)
-    surveyors = await register_accounts(session, project.id, Role.SURVEYOR)
-    layer_ids_by_name = await _seed_layers(session, storage, project.id)
-    forms_by_template = await _seed_forms(session, project.id, layer_ids_by_name)
+    await add_project(session, DEMO_PROJECT)
+    project_id = DEMO_PROJECT.project_id
+    await seed_invites(session, project_id)
+    [admin] = await register_accounts(session, project_id, Role.ADMIN)
+    surveyors = await register_accounts(session, project_id, Role.SURVEYOR)
+    layer_ids_by_name = await _seed_layers(session, storage, project_id)
+    forms_by_template = await _seed_forms(session, project_id, layer_ids_by_name)
     for template_id, form in forms_by_template.items():
         for demo in load_demo_surveys(template_id):
             await seed_survey(session, storage, demo, form, surveyors[demo.surveyor_index], admin)

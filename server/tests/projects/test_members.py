@@ -1,6 +1,11 @@
-import pytest
+import time
+from concurrent.futures import ThreadPoolExecutor
 
-from app.projects.models import Role
+import pytest
+from sqlmodel import text
+
+from app.database import get_utc_now
+from app.projects.models import MembershipRecord, ProjectRecord, Role
 from tests.support.factories import (
     accept_invite,
     build_entry,
@@ -12,6 +17,7 @@ from tests.support.factories import (
     upload_attachment,
 )
 from tests.support.http import get_error, run_concurrently
+from tests.support.server import TIMEOUT_SECONDS
 
 
 def change_role(client, admin, member, role):
@@ -29,6 +35,16 @@ def list_members(client, admin):
 
 def get_invite_status(client, invite):
     return client.get(f"/invites/{invite.code}/check").json()["status"]
+
+
+def wait_until_blocking(session):
+    """Wait until another connection waits for a lock that `session` holds."""
+    query = text(
+        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while session.scalar(query) == 0:
+        assert time.monotonic() < deadline
 
 
 def test_list_shows_survey_count_and_last_submission(client, admin, surveyor, form):
@@ -61,6 +77,20 @@ def test_two_admins_cannot_both_step_down_at_once(client, session, project, admi
     responses = run_concurrently(lambda account: withdraw_role(client, account, account), admins)
 
     assert sorted(response.is_success for response in responses) == [False, True]
+
+
+def test_admin_who_is_removed_while_waiting_for_the_lock_cannot_act(
+    client, session, project, admin, surveyor
+):
+    session.get(ProjectRecord, project.id, with_for_update=True)
+    session.get(MembershipRecord, (admin.id, project.id)).removed_at = get_utc_now()
+
+    with ThreadPoolExecutor(1) as executor:
+        promotion = executor.submit(change_role, client, admin, surveyor, "admin")
+        wait_until_blocking(session)
+        session.commit()
+
+    assert get_error(promotion.result()) == (403, "membership_removed")
 
 
 @pytest.mark.parametrize("withdraw_role", [demote_member, remove_member])

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from app.database import get_utc_now
@@ -26,6 +28,16 @@ def test_creator_becomes_the_admin_of_a_new_project(client, admin):
     created = client.get("/projects", headers=admin.headers).json()[1]
 
     assert (created["name"], created["extent"], created["role"]) == ("Second fire", EXTENT, "admin")
+
+
+def test_repeated_creation_updates_the_project(client, project, admin):
+    body = {"projectId": str(uuid4()), "name": "Second fire", "extent": EXTENT}
+    client.post("/projects", json=body, headers=admin.headers)
+
+    client.post("/projects", json=body | {"name": "Renamed"}, headers=admin.headers)
+
+    projects = client.get("/projects", headers=admin.headers).json()
+    assert [each["name"] for each in projects] == [project.name, "Renamed"]
 
 
 @pytest.mark.parametrize(

@@ -68,6 +68,33 @@ def test_manifest_cannot_list_another_authors_attachment(client, admin, form, su
     assert get_error(response) == (409, "id_conflict")
 
 
+def test_refused_manifest_creates_no_survey(client, admin, form, survey, entry):
+    put_survey(client, admin, build_submission(form, attachments=[entry]))
+
+    assert client.get("/surveys?scope=mine", headers=admin.headers).json()["items"] == []
+
+
+def test_resubmission_cannot_use_another_surveys_submission_id(client, admin, form, survey):
+    own_survey = create_survey(client, admin, form)
+    submission = build_submission(form, submissionId=survey["submissionId"])
+
+    response = put_survey(client, admin, submission, own_survey["id"])
+
+    assert get_error(response) == (409, "id_conflict")
+    assert get_survey(client, admin, own_survey) == own_survey
+
+
+def test_resubmission_cannot_list_another_surveys_attachment(client, admin, form, survey, entry):
+    own_survey = create_survey(client, admin, form)
+    submission = build_submission(form, attachments=[entry])
+
+    response = put_survey(client, admin, submission, own_survey["id"])
+
+    assert get_error(response) == (409, "id_conflict")
+    history = client.get(f"/surveys/{own_survey['id']}/history", headers=admin.headers).json()
+    assert len(history) == 1
+
+
 def test_upload_cannot_target_another_authors_attachment(client, admin, form, survey, entry):
     response = upload_attachment(client, admin, create_survey(client, admin, form), entry)
 
@@ -84,6 +111,46 @@ def test_rejection_cannot_name_another_projects_submission(client, other_project
     )
 
     assert get_error(response) == (409, "submission_superseded")
+
+
+def repeat_project_creation(client, account, project):
+    body = {"projectId": str(project.id), "name": "Renamed", "extent": project.extent}
+    return client.post("/projects", json=body, headers=account.headers)
+
+
+def test_non_member_cannot_repeat_a_projects_creation(client, project, other_project_admin):
+    response = repeat_project_creation(client, other_project_admin, project)
+
+    assert get_error(response) == (409, "id_conflict")
+
+
+def test_surveyor_cannot_repeat_a_projects_creation(client, session, project, other_project_admin):
+    accept_invite(client, other_project_admin, create_invite(session, project)).raise_for_status()
+
+    response = repeat_project_creation(client, other_project_admin, project)
+
+    assert get_error(response) == (409, "id_conflict")
+
+
+def test_removed_admin_cannot_repeat_a_projects_creation(
+    client, session, project, admin, other_project_admin
+):
+    accept_invite(client, other_project_admin, create_invite(session, project, role=Role.ADMIN))
+    remove_member(client, admin, other_project_admin).raise_for_status()
+
+    response = repeat_project_creation(client, other_project_admin, project)
+
+    assert get_error(response) == (409, "id_conflict")
+
+
+def test_new_form_cannot_take_another_projects_form_id(client, other_project_admin, form):
+    response = client.post(
+        f"/projects/{other_project_admin.project_id}/forms",
+        json=build_form(formId=form["id"]),
+        headers=other_project_admin.headers,
+    )
+
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_form_cannot_link_another_projects_layer(

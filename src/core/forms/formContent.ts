@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { FieldType, FormCreate, FormField } from '../../api/types';
 import { isAttachmentType } from '../surveys/fieldValidation';
@@ -35,7 +35,7 @@ export interface FormContent {
   published: boolean;
 }
 
-export type FormBody = Required<FormCreate>;
+export type FormBody = Required<Omit<FormCreate, 'formId'>>;
 
 export function isChoiceType(type: FieldType): boolean {
   return type === 'single_choice' || type === 'multi_choice';

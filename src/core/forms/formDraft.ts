@@ -1,10 +1,12 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 
 import type { Form } from '../../api/types';
 import { type FormBody, type FormContent, getFormContent, isSameContent } from './formContent';
 
 /** An admin's edits to a form, held on this phone until the server confirms them. */
 export interface FormDraft {
+  /** A new form is created with this id. */
   id: string;
   projectId: string;
   /** The version that the edits apply to. Null for a new form. */
@@ -26,19 +28,9 @@ export function hasUnsavedChanges({ baseForm, content, unconfirmedBody }: FormDr
   );
 }
 
-/**
- * Returns the form in `forms` that `draft` edits. The server assigns form ids, so a form whose
- * creation was not confirmed is recognised by its step ids, which are UUIDs from this phone.
- */
-export function findSavedForm(
-  { baseForm, unconfirmedBody }: FormDraft,
-  forms: Form[],
-): Form | undefined {
-  if (baseForm) {
-    return forms.find((form) => form.id === baseForm.id);
-  }
-  const sentStepIds = new Set(unconfirmedBody?.steps.map((step) => step.id));
-  return forms.find((form) => form.steps.some((step) => sentStepIds.has(step.id)));
+/** Returns the form in `forms` that `draft` edits, even if its creation was never confirmed. */
+export function findSavedForm({ id, baseForm }: FormDraft, forms: Form[]): Form | undefined {
+  return forms.find((form) => form.id === (baseForm?.id ?? id));
 }
 
 /** Returns the newest content that both `draft` and `savedContent` descend from. */

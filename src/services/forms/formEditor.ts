@@ -95,7 +95,6 @@ export class FormEditor {
   }
 
   private createNewDraft(projectId: string, content: FormContent): FormDraft {
-    // findSavedForm relies on no other form having these step ids.
     const steps = content.steps.map((step) => copyStep(step, this.createId));
     return {
       id: this.createId(),
@@ -125,13 +124,12 @@ export class FormEditor {
     return { ...rebasedDraft, content: { ...content, layerIds } };
   }
 
-  private async sendForm({ projectId, baseForm }: FormDraft, body: FormBody): Promise<Form> {
+  private async sendForm({ id, projectId, baseForm }: FormDraft, body: FormBody): Promise<Form> {
     const { api } = this.context;
-    if (baseForm === null) {
-      return createForm(api, projectId, body);
-    }
     try {
-      return await updateForm(api, baseForm.id, { ...body, expectedVersion: baseForm.version });
+      return await (baseForm === null
+        ? createForm(api, projectId, { ...body, formId: id })
+        : updateForm(api, baseForm.id, { ...body, expectedVersion: baseForm.version }));
     } catch (error) {
       if (getErrorCode(error) === 'form_version_conflict') {
         // Resolving the conflict needs the other admin's version.

@@ -11,7 +11,7 @@ import type { BoundingBox } from '../../../core/geometry/coordinates';
 import { extentSchema, getExtentInput, projectSchema } from '../../../core/projects/projectSchema';
 import { useActiveProject } from '../../../hooks/useActiveProject';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
-import { useUserServices } from '../../../hooks/useServices';
+import { useAppServices, useUserServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { ExtentFields, type ExtentSource } from './components/ExtentFields';
@@ -24,16 +24,19 @@ type ProjectEditorScreenProps = StaticScreenProps<{ projectId?: string }>;
 export function ProjectEditorScreen({ route }: ProjectEditorScreenProps): ReactElement {
   const showToast = useToast();
   const { projectService } = useUserServices();
+  const { device } = useAppServices();
   const activeProject = useActiveProject();
   const project = useStore(projectService.store, (state) =>
     state.projects.find(({ id }) => id === route.params.projectId),
   );
   const [extentSource, setExtentSource] = useState<ExtentSource | null>(null);
+  // The same for every attempt, so that a retry after a lost response creates no second project.
+  const [newProjectId] = useState(() => device.cryptography.createUuid());
   const save = useMutation({
     mutationFn: (values: ProjectCreate) =>
       project
         ? projectService.updateProject(project.id, values)
-        : projectService.createProject(values),
+        : projectService.createProject({ ...values, projectId: newProjectId }),
     onSuccess: ({ name }) => handleSaved(name),
   });
   const { control, formState, setValue, submitForm } = useValidatedForm({
