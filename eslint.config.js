@@ -29,6 +29,12 @@ const isolationZones = [
   { target: ['./src/!(platform)/**', './src/*.tsx'], from: './src/platform/native' },
 ];
 
+/** Metro bundles every module that an entry point exports, used or not. */
+const OVERSIZED_IMPORTS = [
+  { regex: '^zod(?!/v3$)', message: 'Import zod/v3. The other entry points bundle every locale.' },
+  { regex: '^es-toolkit(/\\w+)?$', message: 'Import one function, as in es-toolkit/array/chunk.' },
+];
+
 const strictTypeCheckedRules = Object.assign(
   {},
   ...typescriptEslint.configs.strictTypeChecked.map((config) => config.rules),
@@ -49,6 +55,7 @@ module.exports = defineConfig([
     rules: {
       curly: 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-imports': ['error', { patterns: OVERSIZED_IMPORTS }],
       'import/order': [
         'error',
         {

@@ -1,6 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = [
+  '@noble/hashes',
   '@shopify/flash-list',
   'filename-reserved-regex',
   'filenamify',

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { buildPoint } from '../test/factories/layers';
 import { MapPage } from './pages/mapPage';

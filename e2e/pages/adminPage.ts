@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { escapeRegExp } from 'es-toolkit/string';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { AppPage } from './appPage';
 

@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit/string';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import type { AppPage } from './appPage';
 

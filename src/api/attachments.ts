@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AttachmentVariant } from '../core/attachments/attachment';
 import type { LocalAttachment } from '../core/surveys/survey';

@@ -1,5 +1,5 @@
-import { attempt } from 'es-toolkit/util';
-import { z } from 'zod';
+import { attempt } from 'es-toolkit/util/attempt';
+import { z } from 'zod/v3';
 
 import { isKnownErrorCode } from '../core/errorMessages';
 import { AppError, type AppErrorCode } from '../core/errors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from './inviteCode';
 import {
@@ -26,8 +26,11 @@ const newPassword = z
 export const inviteCodeSchema = z.object({
   code: z
     .string()
-    .overwrite(normalizeInviteCode)
-    .length(INVITE_CODE_LENGTH, `A code has ${INVITE_CODE_LENGTH} letters and numbers`),
+    .transform(normalizeInviteCode)
+    .refine(
+      (code) => code.length === INVITE_CODE_LENGTH,
+      `A code has ${INVITE_CODE_LENGTH} letters and numbers`,
+    ),
 });
 
 export const registrationSchema = z.object({

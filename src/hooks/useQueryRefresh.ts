@@ -4,7 +4,7 @@ import {
   type QueryFilters,
   useQueryClient,
 } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 import { useEffect } from 'react';
 
 import type { ChangeNotifier, ChangeTopic } from '../services/changeNotifier';

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { playErrorHaptic } from '../platform/haptics';
 
 interface ValidatedFormOptions<Values extends FieldValues, Output> {
-  schema: z.ZodType<Output, Values>;
+  schema: z.ZodType<Output, z.ZodTypeDef, Values>;
   defaultValues: DefaultValues<Values>;
   mutation: { isPending: boolean; mutate: (values: Output) => void };
 }
@@ -18,7 +18,10 @@ export function useValidatedForm<Values extends FieldValues, Output>({
 }: ValidatedFormOptions<Values, Output>): UseFormReturn<Values, unknown, Output> & {
   submitForm: () => void;
 } {
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues,
+  });
 
   function submitForm(): void {
     if (!mutation.isPending) {

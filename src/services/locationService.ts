@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 
 import type { Location } from '../api/types';
 import { AppError, type AppErrorCode, logError } from '../core/errors';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { acceptInvite } from '../api/invites';
 import { createProject, fetchProjects, updateProject } from '../api/projects';

@@ -1,6 +1,7 @@
-import { union, without } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
-import { omit } from 'es-toolkit/object';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { omit } from 'es-toolkit/object/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppErrorCode } from '../core/errors';

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { buildAttachment } from '../factories/attachments';
 import { buildField, buildForm, buildPhotoField, buildStep } from '../factories/forms';

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import Constants from 'expo-constants';
 
 import { MAX_UNCLUSTERED_PINS } from '../../src/core/map/surveyPins';

@@ -36,6 +36,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(readBundleFile(platform, '.hbc').includes(email)).toBe(false);
   });
 
+  it('contains no locale but English', () => {
+    const localePattern = /\/locales?\/(?!en\b|_lib\/)/;
+
+    expect(listSources(platform).filter((source) => localePattern.test(source))).toEqual([]);
+  });
+
   it('has four text fonts and one icon font', () => {
     const metadata = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { submitTestSurvey } from '../factories/surveys';
 import { createTestContext } from '../support/testContext';

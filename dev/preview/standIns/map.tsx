@@ -1,7 +1,7 @@
 // A Leaflet map with the props of the phone's map. It uses no tile service.
 import 'leaflet/dist/leaflet.css';
 
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import * as leaflet from 'leaflet';
 import {
   type ReactElement,

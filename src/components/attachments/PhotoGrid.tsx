@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';

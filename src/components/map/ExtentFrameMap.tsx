@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { InviteCreate, Role } from '../../api/types';
 import { MAX_INVITE_USES } from '../limits';
@@ -16,7 +16,9 @@ interface InviteValues {
 }
 
 /** `today` is YYYY-MM-DD. The invite expires at the end of `lastDay` in the phone's time zone. */
-export function createInviteSchema(today: string): z.ZodType<InviteCreate, InviteValues> {
+export function createInviteSchema(
+  today: string,
+): z.ZodType<InviteCreate, z.ZodTypeDef, InviteValues> {
   return z
     .object({
       role: z.enum(['surveyor', 'admin']),
@@ -24,7 +26,11 @@ export function createInviteSchema(today: string): z.ZodType<InviteCreate, Invit
         .string()
         .transform(parseNumberInput)
         .pipe(
-          z.int(MAX_USES_MESSAGE).min(1, MAX_USES_MESSAGE).max(MAX_INVITE_USES, MAX_USES_MESSAGE),
+          z
+            .number({ message: MAX_USES_MESSAGE })
+            .int(MAX_USES_MESSAGE)
+            .min(1, MAX_USES_MESSAGE)
+            .max(MAX_INVITE_USES, MAX_USES_MESSAGE),
         ),
       lastDay: z.string().refine((day) => day >= today, 'Choose today or a later day'),
     })

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatInteger } from '../formatting/quantities';
 import { MAX_REJECTION_REASON_LENGTH } from '../limits';

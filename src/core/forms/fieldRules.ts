@@ -1,5 +1,5 @@
-import { omitBy } from 'es-toolkit/object';
-import { isUndefined } from 'es-toolkit/predicate';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 
 import { formatInteger } from '../formatting/quantities';
 import {

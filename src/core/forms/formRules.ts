@@ -1,5 +1,5 @@
 // The server refuses the same forms, in server/app/forms/rules.py.
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatInteger } from '../formatting/quantities';
 import { MAX_ATTACHMENTS_PER_SURVEY, MAX_FIELDS_PER_FORM, MAX_STEPS_PER_FORM } from '../limits';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 const LINE_BREAK = /[\n\v\r\u2028\u2029]/;
 const INVISIBLE_CHARACTERS = /[\0\u200b\ufeff]/g;

@@ -1,6 +1,8 @@
-import { partition } from 'es-toolkit/array';
-import { unescape, upperFirst, words } from 'es-toolkit/string';
-import { z } from 'zod';
+import { partition } from 'es-toolkit/array/partition';
+import { unescape } from 'es-toolkit/string/unescape';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
+import { words } from 'es-toolkit/string/words';
+import { z } from 'zod/v3';
 
 import { formatDateTime } from '../formatting/dates';
 import { formatDistance } from '../formatting/quantities';
@@ -14,7 +16,7 @@ const LINE_BREAK_TAG_PATTERN = /\s*<(?:br\s*\/?|\/(?:p|div|tr|li))>\s*/gi;
 const FORMATTING_TAG_PATTERN =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|ul|ol|li|table|tbody|thead|tr|th|td)(?:\s[^<>]*)?>/gi;
 
-const timestampSchema = z.iso.datetime({ offset: true, local: true });
+const timestampSchema = z.string().datetime({ offset: true, local: true }).pipe(z.coerce.date());
 
 interface PropertyRow {
   name: string;

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import polylabel from 'polylabel';
 
 import { type Coordinates, getDistanceM } from '../geometry/coordinates';

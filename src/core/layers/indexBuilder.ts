@@ -1,4 +1,4 @@
-import { shuffle } from 'es-toolkit/array';
+import { shuffle } from 'es-toolkit/array/shuffle';
 import Flatbush from 'flatbush';
 
 import type { BoundingBox } from '../geometry/coordinates';

@@ -1,6 +1,6 @@
 // The stored form of a LayerIndex: a header of 32-bit integers (the format version, then the byte
 // length of each section), followed by the sections in the order of SECTION_NAMES.
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import Flatbush from 'flatbush';
 
 import { concatBytes } from '../bytes';

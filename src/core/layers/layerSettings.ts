@@ -1,8 +1,8 @@
-import { minBy } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
-import { upperFirst } from 'es-toolkit/string';
-import { z } from 'zod';
+import { minBy } from 'es-toolkit/array/minBy';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
+import { z } from 'zod/v3';
 
 import type { Layer } from '../../api/types';
 import { MAX_NAME_LENGTH, MEGABYTE } from '../limits';

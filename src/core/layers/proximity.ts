@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 // It reads Flatbush's internal queue, which 4.9 lacks, so package.json pins both versions.
 import { around } from 'geoflatbush';
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { BoundingBox } from '../geometry/coordinates';
 import { getDegreesPerPoint, type Viewport } from '../map/camera';

@@ -4,7 +4,7 @@
 // greatest deviation from the chord first-last, and the vertex at which the chord is split.
 // Nodes are stored in pre-order from the index of the path's first vertex, so a node's left child
 // is at `node + 1` and its right child at `node + split - first`.
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { BoundingBox } from '../geometry/coordinates';
 import { getSquaredSegmentDistance } from '../geometry/planar';

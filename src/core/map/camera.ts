@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { type BoundingBox, type Coordinates, RADIANS_PER_DEGREE } from '../geometry/coordinates';
 

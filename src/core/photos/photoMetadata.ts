@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Location, LocationSource } from '../../api/types';
 import { areCoordinatesInRange } from '../geometry/coordinates';
@@ -22,7 +22,7 @@ const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:MM:SS'.length;
 const EXIF_TIME_PATTERN = /^(\d{4})\D(\d\d)\D(\d\d)[ T](\d\d:\d\d:\d\d).*$/;
 const OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 
-const localTimeSchema = z.iso.datetime({ local: true, precision: 0 });
+const localTimeSchema = z.string().datetime({ local: true, precision: 0 });
 
 function parseCaptureTime({ DateTimeOriginal, OffsetTimeOriginal }: ExifTags): string | null {
   const localTime = String(DateTimeOriginal).replace(EXIF_TIME_PATTERN, '$1-$2-$3T$4');

@@ -1,4 +1,5 @@
-import { clamp, round } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 
 import { formatDistance } from '../formatting/quantities';
 import { type BoundingBox, getDistanceM } from '../geometry/coordinates';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { BoundingBox } from '../geometry/coordinates';
 import { MAX_NAME_LENGTH } from '../limits';
@@ -23,11 +23,11 @@ function createDegreesSchema(
   hemispheres: 'NS' | 'EW',
   limit: number,
   message: string,
-): z.ZodType<number, string> {
+): z.ZodType<number, z.ZodTypeDef, string> {
   return z
     .string()
     .transform((text) => parseDegrees(text, hemispheres))
-    .pipe(z.number(message).min(-limit, message).max(limit, message));
+    .pipe(z.number({ message }).min(-limit, message).max(limit, message));
 }
 
 const latitude = createDegreesSchema('NS', 90, 'Enter a latitude from -90 to 90');
@@ -37,9 +37,9 @@ export const extentSchema = z
   .object({ north: latitude, south: latitude, west: longitude, east: longitude })
   .refine(({ north, south }) => north > south, {
     path: ['north'],
-    error: 'Must be greater than South. Australian latitudes are negative.',
+    message: 'Must be greater than South. Australian latitudes are negative.',
   })
-  .refine(({ west, east }) => east > west, { path: ['east'], error: 'Must be greater than West' })
+  .refine(({ west, east }) => east > west, { path: ['east'], message: 'Must be greater than West' })
   .transform(({ west, south, east, north }): BoundingBox => [west, south, east, north]);
 
 export const projectSchema = z.object({

@@ -1,5 +1,5 @@
 // The server applies the same rules. Both sides run test/contract/validation-cases.json.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { AnswerValue, AttachmentKind, FieldType, FormField } from '../../api/types';
 import { MAX_TEXT_ANSWER_LENGTH } from '../limits';
@@ -20,11 +20,11 @@ export type Violation =
 
 type AnswerValidator = (field: FormField, answer: AnswerValue) => Violation | null;
 
-const dateSchema = z.iso.date();
+const dateSchema = z.string().date();
 const locationSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  accuracyM: z.number().min(0).nullish(),
+  accuracyM: z.number().finite().min(0).nullish(),
 });
 
 const validateText: AnswerValidator = (_field, answer) => {

@@ -1,5 +1,5 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
-import { z } from 'zod';
 
 import type { Cryptography } from '../adapters';
 
@@ -8,6 +8,6 @@ export const cryptography: Cryptography = {
 
   async computeSha256(bytes) {
     const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes);
-    return z.util.uint8ArrayToHex(new Uint8Array(hash));
+    return bytesToHex(new Uint8Array(hash));
   },
 };

@@ -16,7 +16,7 @@ import NativeMapView, {
   PROVIDER_GOOGLE,
   type Region,
 } from 'react-native-maps';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { BoundingBox } from '../../core/geometry/coordinates';
 import { type Camera, MAX_ZOOM } from '../../core/map/camera';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { listQueuedPhotoPaths } from '../../core/attachments/paths';
 import { type FailedPhoto, isFailedPhoto, type QueuedPhoto } from '../../core/photos/capture';

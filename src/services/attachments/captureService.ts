@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { attemptAsync } from 'es-toolkit/util';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 import type { PhotoSource } from '../../api/types';
 import type { FieldReference } from '../../core/attachments/attachment';

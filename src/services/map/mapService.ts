@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { SurveySite } from '../../core/map/surveyPins';
 import { getPreference, setPreference } from '../../database/repositories/preferences';

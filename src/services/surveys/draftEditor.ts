@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AnswerValue, Location } from '../../api/types';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 
-import { intersection } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { intersection } from 'es-toolkit/array/intersection';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getSqlConnection } from '../../support/testContext';
 import type { ModelSurvey, Simulation } from './simulation';

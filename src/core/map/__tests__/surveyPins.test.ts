@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { createViewport } from '../camera';
 import { findOverlappingSites, MAX_UNCLUSTERED_PINS, selectSiteGroups } from '../surveyPins';

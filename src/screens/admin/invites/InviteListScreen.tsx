@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactElement } from 'react';
 
 import { ActionBar, Screen, ScreenList, StackHeader } from '../../../components/layout';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { type ReactElement, useState } from 'react';
 
 import type { Member } from '../../../api/types';

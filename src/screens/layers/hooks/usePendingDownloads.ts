@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useStore } from 'zustand';
 
 import { type LocalLayer, needsDownload } from '../../../core/layers/localLayer';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

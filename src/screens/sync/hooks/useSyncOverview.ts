@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { QueuedSurvey } from '../../../database/repositories/outbox';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';

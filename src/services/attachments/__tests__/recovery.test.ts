@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { SITE_LOCATION } from '../../../../test/fakeAdapters/fakeLocation';
 import { createJpeg } from '../../../../test/fixtures/images';

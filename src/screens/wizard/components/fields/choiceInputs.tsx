@@ -1,4 +1,5 @@
-import { intersection, xor } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
