@@ -1,6 +1,7 @@
 """Gzip for large bodies. zlib-ng takes about half the time of the zlib in `GZipMiddleware`."""
 
 from collections.abc import Iterable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from typing import Annotated
 
 from fastapi import Depends, Request, Response
@@ -31,7 +32,11 @@ async def build_json_response(content: bytes, accepts_gzip: bool) -> Response:
 
 
 def compress_chunks(chunks: Iterable[bytes]) -> Iterator[bytes]:
+    """Each chunk is compressed in another thread while the next one is produced."""
     compressor = zlib_ng.compressobj(STREAM_COMPRESSION_LEVEL, wbits=GZIP_WINDOW_BITS)
-    for chunk in chunks:
-        yield compressor.compress(chunk)
-    yield compressor.flush()
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        compression = executor.submit(compressor.compress, b"")
+        for chunk in chunks:
+            yield compression.result()
+            compression = executor.submit(compressor.compress, chunk)
+    yield compression.result() + compressor.flush()

@@ -5,16 +5,24 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ColumnElement, Label, Select, SQLColumnExpression, Text, bindparam, select
+from sqlalchemy import (
+    ColumnElement,
+    Label,
+    Select,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import aliased
-from sqlmodel import cast, col, func
+from sqlmodel import case, cast, col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.attachments.models import AttachmentRecord
 from app.attachments.schemas import get_remote_url
 from app.auth.models import UserRecord
 from app.database import execute_statement
-from app.surveys.models import RejectionRecord, SubmissionRecord, SurveyRecord
+from app.surveys.models import RejectionRecord, SubmissionRecord, SurveyRecord, SurveyStatus
 from app.surveys.schemas import HistoryEntry, Survey
 
 JsonObject = dict[str, Any]
@@ -27,6 +35,7 @@ def _convert_to_naive_utc(timestamp: SQLColumnExpression[datetime]) -> ColumnEle
 
 Reviewer = aliased(UserRecord)
 IS_CURRENT_SUBMISSION = col(SubmissionRecord.id) == SurveyRecord.submission_id
+IS_REJECTED = col(SurveyRecord.status) == SurveyStatus.REJECTED
 
 # A JSON array, or null.
 REJECTION_VALUES = (
@@ -50,9 +59,10 @@ SURVEY_COLUMNS: tuple[Label[Any], ...] = (
     cast(SurveyRecord.form_id, Text).label("formId"),
     cast(SurveyRecord.status, Text).label("status"),
     func.to_json(SurveyRecord.missing_attachment_ids).label("missingAttachmentIds"),
+    # Without the condition, PostgreSQL may scan the rejections once for every survey.
+    case((IS_REJECTED, REJECTION_VALUES)).label("rejection"),
 )
 SUBMISSION_COLUMNS: tuple[Label[Any], ...] = (
-    REJECTION_VALUES.label("rejection"),
     col(SubmissionRecord.form_version).label("formVersion"),
     col(SubmissionRecord.attachments).label("attachments"),
     cast(SubmissionRecord.id, Text).label("submissionId"),
@@ -71,7 +81,7 @@ SELECT_SURVEYS = (
 )
 SELECT_SURVEY = SELECT_SURVEYS.where(col(SurveyRecord.id) == bindparam("survey_id"))
 SELECT_HISTORY = (
-    select(*SUBMISSION_COLUMNS)
+    select(*SUBMISSION_COLUMNS, REJECTION_VALUES.label("rejection"))
     .where(col(SubmissionRecord.survey_id) == bindparam("survey_id"))
     .order_by(col(SubmissionRecord.received_at))
 )
