@@ -18,6 +18,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from app.auth.models import UserRecord
 from app.exports.queries import SurveyFilter
+from app.storage import CHUNK_BYTES
 from app.surveys.models import RejectionRecord, SubmissionRecord, SurveyRecord
 from app.surveys.queries import IS_CURRENT_SUBMISSION
 
@@ -74,9 +75,10 @@ def select_rows(survey_filter: SurveyFilter, *, include_manifest: bool) -> Selec
 
 async def create_snapshot(session: AsyncSession, rows: SelectOfScalar[str]) -> IO[bytes]:
     """Return an anonymous file with one row per line. The caller closes it."""
-    snapshot = TemporaryFile()  # noqa: SIM115
+    snapshot = TemporaryFile(buffering=CHUNK_BYTES)  # noqa: SIM115
     try:
-        result = await session.stream_scalars(rows.execution_options(yield_per=BATCH_SIZE))
+        connection = await session.connection()
+        result = await connection.stream_scalars(rows.execution_options(yield_per=BATCH_SIZE))
         async for lines in result.partitions():
             await to_thread.run_sync(snapshot.write, "\n".join(lines).encode() + b"\n")
     except BaseException:
