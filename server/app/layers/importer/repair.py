@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import numpy as np
 import shapely
 from numpy.typing import NDArray
@@ -9,6 +11,7 @@ Geometries = NDArray[np.object_]
 
 # GEOS repairs a polygon in time proportional to its hole count times its vertex count.
 MAX_HOLES_FOR_DIRECT_REPAIR = 20
+THREAD_COUNT = 4
 
 
 def repair_polygons(polygons: Geometries) -> Geometries:
@@ -16,7 +19,11 @@ def repair_polygons(polygons: Geometries) -> Geometries:
     is_invalid = ~shapely.is_valid(polygons)
     has_many_holes = shapely.get_num_interior_rings(polygons) > MAX_HOLES_FOR_DIRECT_REPAIR
     repaired = polygons.copy()
-    repaired[is_invalid & ~has_many_holes] = _make_valid(polygons[is_invalid & ~has_many_holes])
+    is_direct_repair = is_invalid & ~has_many_holes
+    # GEOS releases the interpreter lock.
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        batches = np.array_split(polygons[is_direct_repair], THREAD_COUNT)
+        repaired[is_direct_repair] = np.concatenate(list(executor.map(_make_valid, batches)))
     for index in np.flatnonzero(is_invalid & has_many_holes):
         repaired[index] = _repair_around_holes(polygons[index])
     return repaired
