@@ -8,8 +8,12 @@ const PERMISSIONS_BY_STATE: Record<PermissionState, LocationPermission> = {
   denied: 'denied',
 };
 
+/** Two local storage keys stand in for the phone settings that a browser lacks. */
 export const location: LocationProvider = {
   async getPermission() {
+    if (localStorage.getItem('hasPreciseLocation') === 'false') {
+      return 'approximate';
+    }
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return PERMISSIONS_BY_STATE[state];
   },
@@ -22,7 +26,7 @@ export const location: LocationProvider = {
       );
     }),
 
-  hasServicesEnabled: async () => true,
+  hasServicesEnabled: async () => localStorage.getItem('hasLocationServices') !== 'false',
 
   /** A browser reports only changes, so this repeats its last position as a GPS receiver would. */
   async watchPosition(onFix) {

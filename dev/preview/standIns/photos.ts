@@ -31,6 +31,8 @@ async function exportPhoto({ uri }: PickedPhoto): Promise<PickedPhoto> {
 /** In a browser both pickers are file dialogs, which return temporary URIs and no EXIF. */
 export const photos: PhotoAdapters = {
   ...nativePhotos,
+  requestCameraPermission: async () =>
+    localStorage.getItem('hasCameraPermission') === 'false' ? 'blocked' : 'granted',
   launchCamera: async () => Promise.all((await nativePhotos.launchCamera()).map(exportPhoto)),
   launchLibrary: async (maxCount) =>
     Promise.all((await nativePhotos.launchLibrary(maxCount)).map(exportPhoto)),
