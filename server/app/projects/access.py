@@ -6,11 +6,11 @@ from uuid import UUID
 from fastapi import Depends
 
 from app.auth.caller import Caller, Membership
-from app.auth.dependencies import BearerCredentials, CurrentUser, get_current_user
+from app.auth.dependencies import CurrentUser
 from app.database import SessionDep
 from app.error_codes import ErrorCode
 from app.errors import ApiError, NotFoundError
-from app.projects.models import ProjectRecord, Role
+from app.projects.models import MembershipRecord, ProjectRecord, Role
 
 
 def require_member(user: Caller, project_id: UUID) -> Membership:
@@ -50,11 +50,14 @@ async def lock_project(session: SessionDep, project_id: UUID) -> None:
 
 
 async def lock_project_as_admin(
-    session: SessionDep, bearer: BearerCredentials, admin: ProjectAdmin
+    session: SessionDep, user: CurrentUser, project_id: UUID
 ) -> Membership:
     """The role is read again under the lock, so an admin who is being removed cannot still act."""
-    await lock_project(session, admin.project_id)
-    return require_admin(await get_current_user(session, bearer), admin.project_id)
+    require_admin(user, project_id)
+    await lock_project(session, project_id)
+    record = await session.get_one(MembershipRecord, (user.id, project_id))
+    user.memberships[project_id] = Membership(project_id, record.role, record.removed_at)
+    return require_admin(user, project_id)
 
 
 LockedProjectAdmin = Annotated[Membership, Depends(lock_project_as_admin)]

@@ -1,5 +1,6 @@
 import time
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 from sqlmodel import text
@@ -16,7 +17,7 @@ from tests.support.factories import (
     remove_member,
     upload_attachment,
 )
-from tests.support.http import get_error, run_concurrently
+from tests.support.http import get_error, run_concurrently, sort_statuses
 from tests.support.server import TIMEOUT_SECONDS
 
 
@@ -77,6 +78,18 @@ def test_two_admins_cannot_both_step_down_at_once(client, session, project, admi
     responses = run_concurrently(lambda account: withdraw_role(client, account, account), admins)
 
     assert sorted(response.is_success for response in responses) == [False, True]
+
+
+def test_token_renewal_does_not_let_two_admins_remove_each_other(
+    monkeypatch, client, session, project, admin
+):
+    monkeypatch.setattr("app.auth.sessions.RENEWAL_INTERVAL", timedelta(0))
+    other_admin = create_account(session, project, Role.ADMIN)
+    removals = [(admin, other_admin), (other_admin, admin)]
+
+    responses = run_concurrently(lambda accounts: remove_member(client, *accounts), removals)
+
+    assert sort_statuses(responses) == [204, 403]
 
 
 def test_admin_who_is_removed_while_waiting_for_the_lock_cannot_act(
