@@ -8,7 +8,7 @@ from typing import IO
 
 from app.exports.snapshot import read_batches
 from app.exports.table import USER_TEXT_HEADERS, Cell, SurveyTable
-from app.forms.schemas import FieldType, FormField
+from app.forms.schemas import ATTACHMENT_TYPES, CHOICE_TYPES, FieldType, FormField
 
 _TEXT_THAT_SPREADSHEETS_CONVERT = re.compile(
     r"""
@@ -18,6 +18,11 @@ _TEXT_THAT_SPREADSHEETS_CONVERT = re.compile(
     """,
     re.VERBOSE,
 )
+_TYPES_WITHOUT_USER_TEXT = ATTACHMENT_TYPES | {
+    FieldType.NUMBER,
+    FieldType.DATE,
+    FieldType.GPS_POINT,
+}
 
 
 def generate_survey_csv(table: SurveyTable, snapshot: IO[bytes]) -> Iterator[bytes]:
@@ -68,6 +73,6 @@ def _list_escaped_indexes(table: SurveyTable) -> list[int]:
 
 
 def _can_need_escape(field: FormField) -> bool:
-    return field.type == FieldType.TEXT or any(
-        map(_TEXT_THAT_SPREADSHEETS_CONVERT.match, field.options)
-    )
+    if field.type in CHOICE_TYPES:
+        return any(map(_TEXT_THAT_SPREADSHEETS_CONVERT.match, field.options))
+    return field.type not in _TYPES_WITHOUT_USER_TEXT

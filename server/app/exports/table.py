@@ -20,6 +20,7 @@ TRAILING_HEADERS = [
     "Form version",
     "Survey ID",
 ]
+# Those of the above whose cells a user types. The CSV escapes only these.
 USER_TEXT_HEADERS = ["Site", "Author", "Rejection reason"]
 LOCATION_SUFFIXES = {"lat": "latitude", "lon": "longitude", "accuracyM": "accuracy in m"}
 OPTION_SEPARATOR = "; "

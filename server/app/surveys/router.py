@@ -28,6 +28,7 @@ async def build_page_response(page: queries.JsonObject, accepts_gzip: bool) -> R
     return await build_json_response(queries.serialize_json(page), accepts_gzip)
 
 
+# A new survey is one statement. `resubmit_survey` opens its own transaction.
 @router.put("/surveys/{survey_id}", dependencies=[AUTOCOMMIT])
 async def submit_survey(
     survey_id: UUID, body: SurveySubmission, session: SessionDep, user: CurrentUser

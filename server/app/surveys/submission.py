@@ -24,7 +24,8 @@ from app.surveys.schemas import Survey, SurveySubmission
 from app.surveys.validation import parse_answers, validate_manifest
 
 # One statement, so that it is atomic under autocommit and takes one round trip. If the survey
-# exists, `new_survey` is empty and nothing is inserted.
+# exists, `new_survey` is empty and nothing is inserted. A column that a row omits is NULL, not its
+# default.
 INSERT_NEW_SURVEY = text("""
     WITH new_survey AS (
         INSERT INTO surveys
