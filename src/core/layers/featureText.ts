@@ -16,6 +16,7 @@ const LINE_BREAK_TAG_PATTERN = /\s*<(?:br\s*\/?|\/(?:p|div|tr|li))>\s*/gi;
 const FORMATTING_TAG_PATTERN =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|ul|ol|li|table|tbody|thead|tr|th|td)(?:\s[^<>]*)?>/gi;
 
+// The pattern alone accepts an impossible offset, such as +99:99.
 const timestampSchema = z.string().datetime({ offset: true, local: true }).pipe(z.coerce.date());
 
 interface PropertyRow {

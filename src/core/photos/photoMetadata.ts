@@ -22,7 +22,10 @@ const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:MM:SS'.length;
 const EXIF_TIME_PATTERN = /^(\d{4})\D(\d\d)\D(\d\d)[ T](\d\d:\d\d:\d\d).*$/;
 const OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 
-const localTimeSchema = z.string().datetime({ local: true, precision: 0 });
+const localTimeSchema = z
+  .string()
+  .length(LOCAL_TIME_LENGTH)
+  .datetime({ local: true, precision: 0 });
 
 function parseCaptureTime({ DateTimeOriginal, OffsetTimeOriginal }: ExifTags): string | null {
   const localTime = String(DateTimeOriginal).replace(EXIF_TIME_PATTERN, '$1-$2-$3T$4');

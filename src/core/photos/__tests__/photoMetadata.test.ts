@@ -58,12 +58,16 @@ it.each([
   expect(parseExifTags(tags).captureTime).toBe(expectedTime);
 });
 
-it.each([undefined, '', '0000:00:00 00:00:00', '2027:02:30 10:00:00', '    :  :     :  :  '])(
-  'has no capture time for %p',
-  (DateTimeOriginal) => {
-    expect(parseExifTags({ DateTimeOriginal }).captureTime).toBeNull();
-  },
-);
+it.each([
+  undefined,
+  '',
+  '0000:00:00 00:00:00',
+  '2027-01-09T10:30',
+  '2027:02:30 10:00:00',
+  '    :  :     :  :  ',
+])('has no capture time for %p', (DateTimeOriginal) => {
+  expect(parseExifTags({ DateTimeOriginal }).captureTime).toBeNull();
+});
 
 it('keeps a known offset', () => {
   expect(applyDefaultOffset('2027-01-08T11:04:09-03:30')).toBe('2027-01-08T11:04:09-03:30');
