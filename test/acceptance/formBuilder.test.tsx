@@ -96,6 +96,19 @@ describe('building a form', () => {
     ]);
   });
 
+  it('deletes a step after a confirmation', async () => {
+    const context = await launchWithEditedForm();
+    await pressButton('Menu for step 2');
+    await pressButton(/Duplicate step/);
+
+    await pressButton('Menu for step 2');
+    await pressButton(/Delete step/);
+    await pressButton('Delete');
+    await publishForm();
+
+    expect(listServerForms(context)[0].steps).toMatchObject([{ title: 'Damage (copy)' }]);
+  });
+
   it('deletes a field after a confirmation', async () => {
     await launchWithEditedForm();
     await pressButton('Menu for field Notes');

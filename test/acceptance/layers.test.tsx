@@ -8,6 +8,7 @@ import { openTab, pressButton, pressControl } from '../pages/controls';
 import { getVisibleBounds, openMapTab, pressMap, waitForPreview } from '../pages/mapPage';
 import { launchApp } from '../support/launchApp';
 import { createLayerContext, PARCEL_CENTER } from '../support/layerContext';
+import { holdNextRequest } from '../sync/faults';
 
 async function launchOfflineMap(options?) {
   const context = await createLayerContext(options);
@@ -177,6 +178,33 @@ describe('Layer downloads', () => {
     expect(await screen.findByText('Ready offline')).toBeVisible();
   });
 
+  describe('during a download', () => {
+    let context;
+    let download;
+
+    beforeEach(async () => {
+      context = await createLayerContext();
+      download = holdNextRequest(context.fakeServer, /geojson$/);
+      await launchLayerDownloads(context);
+    });
+
+    afterEach(async () => {
+      download.releaseRequest();
+      await screen.findByText('Ready offline');
+    });
+
+    it('shows the received percentage in a progress bar', async () => {
+      const downloadFile = jest.spyOn(context.phone.network, 'downloadFile');
+      await pressButton('Download Parcels');
+      await download.arrival;
+
+      await act(async () => downloadFile.mock.lastCall[0].onProgress(context.layer.bytes / 4));
+
+      const progressBar = screen.getByRole('progressbar', { name: 'Parcels download' });
+      expect(progressBar).toHaveAccessibilityValue({ now: 25 });
+    });
+  });
+
   it('offers Download again after a cancellation', async () => {
     const context = await createLayerContext();
     context.fakeServer.interceptNextRequest(/geojson$/, () => new Promise(() => undefined));
@@ -219,7 +247,7 @@ describe('the download prompt', () => {
     await pressButton(/^Download now/);
     await waitForPreview();
 
-    expect(screen.getAllByText('Ready offline')).toHaveLength(2);
+    expect(await screen.findAllByText('Ready offline')).toHaveLength(2);
     expect(fakeServer.requestLog.filter((entry) => entry.endsWith('geojson'))).toHaveLength(1);
   });
 

@@ -5,8 +5,16 @@ import Constants from 'expo-constants';
 import { MAX_UNCLUSTERED_PINS } from '../../src/core/map/surveyPins';
 import { createTestDraft, submitTestSurvey } from '../factories/surveys';
 import { SITE_LOCATION } from '../fakeAdapters/fakeLocation';
-import { openTab, pressButton, pressControl } from '../pages/controls';
-import { dragMapTo, getNativeMap, getVisibleBounds, openMapTab, pressPin } from '../pages/mapPage';
+import { openTab, pressButton } from '../pages/controls';
+import {
+  dragMapTo,
+  getNativeMap,
+  getVisibleBounds,
+  listLegendEntries,
+  openMapTab,
+  pressPin,
+  selectBaseMap,
+} from '../pages/mapPage';
 import { launchApp } from '../support/launchApp';
 import { createTestContext } from '../support/testContext';
 
@@ -171,15 +179,38 @@ it('restores the camera after a visit to another tab', async () => {
   expect(getMapCenter()).toEqual({ lat: expect.closeTo(-33, 4), lon: expect.closeTo(151, 4) });
 });
 
-it('keeps the chosen base map after a restart', async () => {
-  const context = await createTestContext();
-  await launchMap(context);
-  await pressButton('Base map');
-  await pressControl('radio', /No base map/);
+it('shows the pin colour of each status in the legend', async () => {
+  await launchMap(await createTestContext());
 
-  await launchMap(context);
+  expect(listLegendEntries()).toEqual([
+    { label: 'Draft', color: '#f39c12' },
+    { label: 'Submitted', color: '#4a90e2' },
+    { label: 'Synced', color: '#27ae60' },
+    { label: 'Rejected', color: '#e74c3c' },
+  ]);
+});
 
-  await waitFor(() => expect(getNativeMap()).toHaveProp('mapType', 'none'));
+describe.each([
+  ['Satellite', 'hybrid'],
+  ['No base map', 'none'],
+])('the base map option %s', (label, expectedMapType) => {
+  it('applies when it is selected', async () => {
+    await launchMap(await createTestContext());
+
+    await selectBaseMap(label);
+
+    await waitFor(() => expect(getNativeMap()).toHaveProp('mapType', expectedMapType));
+  });
+
+  it('is kept after a restart', async () => {
+    const context = await createTestContext();
+    await launchMap(context);
+    await selectBaseMap(label);
+
+    await launchMap(context);
+
+    await waitFor(() => expect(getNativeMap()).toHaveProp('mapType', expectedMapType));
+  });
 });
 
 it('mounts no native map in a build without a Maps key', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 
 import { createTestDraft } from '../factories/surveys';
 import { enterInviteCode, submitCredentials } from '../pages/accountPages';
@@ -18,6 +19,14 @@ async function submitPasswordChange(currentPassword, newPassword) {
   await fillField('New password', newPassword);
   await pressButton('Save password');
 }
+
+it('shows the app version', async () => {
+  Constants.expoConfig.version = '2.3.4';
+
+  await openSettings(await createTestContext());
+
+  expect(await screen.findByText('Banksia 2.3.4')).toBeVisible();
+});
 
 describe('sign-out', () => {
   it('asks for confirmation while a survey is unsynced', async () => {

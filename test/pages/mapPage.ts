@@ -1,8 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
+import { Icon } from '../../src/components/ui';
 import type { Coordinates } from '../../src/core/geometry/coordinates';
-import { openTab } from './controls';
+import { MapLegend } from '../../src/screens/map/components/MapLegend';
+import { openTab, pressButton, pressControl } from './controls';
 
 export const MAP_SIZE = { width: 390, height: 760 };
 
@@ -32,6 +34,15 @@ export function getVisibleBounds() {
   };
 }
 
+/** Returns each entry's label and colour. The icons are decorative, so they have no role. */
+export function listLegendEntries() {
+  const icons = screen.UNSAFE_getByType(MapLegend).findAllByType(Icon);
+  return icons.map((icon) => ({
+    label: within(icon.parent).getByRole('text').props.children,
+    color: icon.props.hexColor,
+  }));
+}
+
 export async function dragMapTo({ lat, lon }: Coordinates, zoom = 17): Promise<void> {
   const { instance } = screen.UNSAFE_getByType(MapView);
   await act(async () =>
@@ -49,6 +60,11 @@ export async function pressPin(label: string): Promise<void> {
   const pins = await screen.findAllByTestId('Marker');
   const { identifier } = pins.find((pin) => pin.props.accessibilityLabel === label).props;
   await fireEventAsync(getNativeMap(), 'markerPress', { nativeEvent: { id: identifier } });
+}
+
+export async function selectBaseMap(label: string): Promise<void> {
+  await pressButton('Base map');
+  await pressControl('radio', new RegExp(`^${label}`));
 }
 
 export async function waitForPreview() {
