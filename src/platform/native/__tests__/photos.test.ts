@@ -47,7 +47,7 @@ function mockManipulator(uprightSize, saveError = undefined) {
     async renderAsync() {
       const result = { uri: 'file:///cache/ImageManipulator/c3.jpg', ...size };
       const saveAsync = () => (saveError ? Promise.reject(saveError) : Promise.resolve(result));
-      const image = { ...size, saveAsync, release: jest.fn() };
+      const image = { ...size, saveAsync: jest.fn(saveAsync), release: jest.fn() };
       nativeObjects.push(image);
       return image;
     },
@@ -120,6 +120,15 @@ describe('encodeJpeg', () => {
     mockManipulator({ width: sourceWidth, height: sourceHeight });
 
     expect(await photos.encodeJpeg(IOS_ASSET.uri, JPEG_OPTIONS)).toMatchObject({ width, height });
+  });
+
+  it('requests JPEG output for a HEIC source', async () => {
+    const nativeObjects = mockManipulator({ width: 600, height: 400 });
+
+    await photos.encodeJpeg(IOS_ASSET.uri, JPEG_OPTIONS);
+
+    const [, image] = nativeObjects;
+    expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
   });
 
   it('releases the context and both bitmaps when saving fails', async () => {

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 
 import { SITE_LOCATION } from '../../../../test/fakeAdapters/fakeLocation';
 import { readExif } from '../../../../test/fixtures/exifReader';
-import { createJpeg } from '../../../../test/fixtures/images';
+import { createJpeg, describePixels } from '../../../../test/fixtures/images';
 import {
   ANDROID_REDACTED_TAGS,
   ANDROID_TAGS,
@@ -14,6 +14,7 @@ import { FieldDriver } from '../../../../test/support/attachmentField';
 
 const HOUR_MS = 3_600_000;
 const NEXT_SITE = { lat: -35.8, lon: 150.2, accuracyM: 3 };
+const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 
 let driver: FieldDriver;
 
@@ -38,6 +39,19 @@ describe('the stored photo', () => {
       DateTimeOriginal: '2027:01:08 11:04:09',
       Orientation: 1,
     });
+  });
+
+  it('is the JPEG output of the encoder when the original is a PNG', async () => {
+    const { fileSystem, photos } = driver.phone;
+    const size = { width: 32, height: 16 };
+    const uri = fileSystem.getCacheUri('encoded.jpg');
+    fileSystem.files.set(uri, createJpeg(size));
+    jest.spyOn(photos, 'encodeJpeg').mockResolvedValueOnce({ uri, ...size });
+
+    const photo = await driver.addPhoto('library', {}, PNG_SIGNATURE);
+
+    expect(photo.mime).toBe('image/jpeg');
+    expect(describePixels(driver.readStoredFile(photo.localPath))).toMatchObject(size);
   });
 
   it('has the size and hash of its final bytes', async () => {
