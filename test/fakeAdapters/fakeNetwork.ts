@@ -6,10 +6,16 @@ import type { DownloadRequest, FileTransfer, UploadRequest } from '../../src/pla
 
 export type RequestHandler = (request: Request) => Promise<Response>;
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) => {
+/** Settles as `response` does, or rejects when `signal` aborts. */
+function waitForResponse(response: Promise<Response>, signal: AbortSignal): Promise<Response> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new Error('request aborted'));
+    signal.addEventListener('abort', handleAbort, { once: true });
+    // Node retains an AbortSignal.any() signal that has a listener, and with it the test's modules.
+    void response
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', handleAbort));
     signal.throwIfAborted();
-    signal.addEventListener('abort', () => reject(new Error('request aborted')));
   });
 }
 
@@ -81,6 +87,6 @@ export class FakeNetwork implements Connectivity, FileTransfer {
     if (this.status !== 'online') {
       throw new Error(`request failed with network status=${this.status}`);
     }
-    return Promise.race([rejectOnAbort(signal), this.handleRequest(new Request(url, init))]);
+    return waitForResponse(this.handleRequest(new Request(url, init)), signal);
   }
 }
