@@ -51,8 +51,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  // With one worker, Jest runs in its own process and waits for any timer that a test leaves.
   maxWorkers: 3,
+  // A worker otherwise grows past 2 GB, and freeing that can exceed Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createNodeProject('node', ['**/*.test.ts', '!**/test/{contract,release}/**']),
     createNodeProject('release', ['<rootDir>/test/release/**/*.test.ts']),
