@@ -1,8 +1,11 @@
+from uuid import UUID
+
 from sqlalchemy import bindparam
-from sqlmodel import col
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.caller import Caller, Membership
+from app.database import execute_statement
 from app.error_codes import ErrorCode
 from app.errors import ApiError
 from app.projects.access import require_member
@@ -10,6 +13,9 @@ from app.surveys.models import SurveyRecord
 from app.surveys.queries import SELECT_SURVEYS, JsonObject, build_survey_json, fetch_rows
 from app.surveys.schemas import PullQuery, SurveyScope
 
+SELECT_LAST_CHANGE_NUMBER = select(func.coalesce(func.max(SurveyRecord.change_number), 0)).where(
+    SurveyRecord.project_id == bindparam("project_id")
+)
 SELECT_PROJECT_CHANGES = (
     SELECT_SURVEYS.where(
         col(SurveyRecord.project_id) == bindparam("project_id"),
@@ -30,6 +36,9 @@ async def pull_changes(session: AsyncSession, user: Caller, query: PullQuery) ->
     """Return a `SurveyPage` of the surveys changed after `query.cursor`, in commit order."""
     membership = _resolve_membership(user, query)
     cursor = int(query.cursor or 0)
+    # Most pulls find nothing, and planning the page's joins costs more than this check.
+    if cursor >= await _get_last_change_number(session, membership.project_id):
+        return {"items": [], "nextCursor": str(cursor), "hasMore": False}
     rows = await fetch_rows(
         session,
         STATEMENTS_BY_SCOPE[query.scope],
@@ -45,6 +54,11 @@ async def pull_changes(session: AsyncSession, user: Caller, query: PullQuery) ->
         "nextCursor": str(next_cursor),
         "hasMore": len(rows) > query.limit,
     }
+
+
+async def _get_last_change_number(session: AsyncSession, project_id: UUID) -> int:
+    result = await execute_statement(session, SELECT_LAST_CHANGE_NUMBER, {"project_id": project_id})
+    return int(result.scalar_one())
 
 
 def _resolve_membership(user: Caller, query: PullQuery) -> Membership:
