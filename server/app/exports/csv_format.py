@@ -6,6 +6,8 @@ from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
 from typing import IO
 
+import orjson
+
 from app.exports.snapshot import read_batches
 from app.exports.table import USER_TEXT_HEADERS, Cell, SurveyTable
 from app.forms.schemas import ATTACHMENT_TYPES, CHOICE_TYPES, FieldType, FormField
@@ -44,7 +46,9 @@ def encode_csv_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
 
 def format_csv_time(time: datetime) -> str:
     """Omit the offset, with which Excel would read the time as text."""
-    return f"{time.date().isoformat()} {time.time().isoformat('seconds')}"
+    # orjson takes half the time of `isoformat`, and each survey has three times.
+    json_text = orjson.dumps(time).decode()
+    return json_text[1 : len('"YYYY-MM-DDTHH:MM:SS')].replace("T", " ")
 
 
 def _write_rows(rows: Iterable[Sequence[Cell]]) -> bytes:
