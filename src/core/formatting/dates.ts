@@ -4,7 +4,8 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
-const TIME_PATTERN = 'h:mm aaa';
+// The no-break space keeps "pm" on the time's line.
+const TIME_PATTERN = 'h:mm\u00a0aaa';
 const DAY_NAMES_BY_ELAPSED_DAYS: Partial<Record<number, string>> = { 0: 'today', 1: 'yesterday' };
 
 /** Returns the local calendar day of `date` as YYYY-MM-DD. */

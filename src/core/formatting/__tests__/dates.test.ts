@@ -45,11 +45,11 @@ describe.each(['Australia/Sydney', 'Australia/Adelaide', 'Australia/Perth'])(
 );
 
 it.each([
-  ['Australia/Sydney', '2026-10-03T15:59:00Z', '4 Oct 2026, 1:59 am'],
-  ['Australia/Sydney', '2026-10-03T16:00:00Z', '4 Oct 2026, 3:00 am'],
-  ['Australia/Adelaide', '2026-10-03T16:29:00Z', '4 Oct 2026, 1:59 am'],
-  ['Australia/Adelaide', '2026-10-03T16:30:00Z', '4 Oct 2026, 3:00 am'],
-  ['Australia/Perth', '2026-10-03T15:59:00Z', '3 Oct 2026, 11:59 pm'],
+  ['Australia/Sydney', '2026-10-03T15:59:00Z', '4 Oct 2026, 1:59\u00a0am'],
+  ['Australia/Sydney', '2026-10-03T16:00:00Z', '4 Oct 2026, 3:00\u00a0am'],
+  ['Australia/Adelaide', '2026-10-03T16:29:00Z', '4 Oct 2026, 1:59\u00a0am'],
+  ['Australia/Adelaide', '2026-10-03T16:30:00Z', '4 Oct 2026, 3:00\u00a0am'],
+  ['Australia/Perth', '2026-10-03T15:59:00Z', '3 Oct 2026, 11:59\u00a0pm'],
 ])('in %s shows the timestamp %s as %s', (timeZone, timestamp, expectedText) => {
   setTimeZone(timeZone);
 
@@ -64,7 +64,7 @@ describe('at noon on the day after daylight saving starts', () => {
   it.each([
     ['2026-10-05T11:59:30+11:00', 'Just now'],
     ['2026-10-05T11:58:00+11:00', '2 min ago'],
-    ['2026-10-05T00:05:00+11:00', '12:05 am'],
+    ['2026-10-05T00:05:00+11:00', '12:05\u00a0am'],
     ['2026-10-04T00:05:00+10:00', 'Yesterday'],
     ['2026-10-03T23:55:00+10:00', '3 Oct'],
     ['2025-12-31T12:00:00+11:00', '31 Dec 2025'],
@@ -74,9 +74,9 @@ describe('at noon on the day after daylight saving starts', () => {
   });
 
   it.each([
-    ['2026-10-05T07:15:00+11:00', 'today at 7:15 am'],
-    ['2026-10-04T00:05:00+10:00', 'yesterday at 12:05 am'],
-    ['2026-10-06T07:15:00+11:00', '6 Oct 2026 at 7:15 am'],
+    ['2026-10-05T07:15:00+11:00', 'today at 7:15\u00a0am'],
+    ['2026-10-04T00:05:00+10:00', 'yesterday at 12:05\u00a0am'],
+    ['2026-10-06T07:15:00+11:00', '6 Oct 2026 at 7:15\u00a0am'],
   ])('formatDayAndTime shows %s as "%s"', (timestamp, expectedText) => {
     expect(formatDayAndTime(timestamp, now)).toBe(expectedText);
   });

@@ -17,7 +17,7 @@ describe('describeFeature', () => {
   it.each([
     ['LEVEL: Advice <br />SIZE: <b>5</b> ha &amp; growing', 'LEVEL: Advice\nSIZE: 5 ha & growing'],
     ['Affected (<10%) or Destroyed (>50%)', 'Affected (<10%) or Destroyed (>50%)'],
-    ['2020-01-16T14:20:00', '16 Jan 2020, 2:20 pm'],
+    ['2020-01-16T14:20:00', '16 Jan 2020, 2:20\u00a0pm'],
     ['2020-01-16T14:20:00+99:99', '2020-01-16T14:20:00+99:99'],
     [0, '0'],
     [false, 'No'],
