@@ -59,6 +59,15 @@ describe('a pull of two pages', () => {
     return { context, teammate, firstSurveyId, finishRun };
   }
 
+  it('lists the first page before the second arrives', async () => {
+    const { context, finishRun } = await startPull();
+
+    const siteLabels = await listSiteLabels(context);
+    await finishRun();
+
+    expect(siteLabels).toHaveLength(PULL_PAGE_SIZE);
+  });
+
   it('keeps the first page when the second fails', async () => {
     const { context, finishRun } = await startPull();
 
